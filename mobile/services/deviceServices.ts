@@ -1,0 +1,36 @@
+import axios from 'axios';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { clock } from './clock';
+import { watchNetwork } from './network';
+import { photoStore } from './photoStore';
+import type { Connectivity, Services } from './Services';
+import { storage } from './storage';
+import { createTabs } from './tabs';
+import { vault } from './vault';
+
+const onForegroundChange: Connectivity['onForegroundChange'] = (handler) => {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === 'active' || state === 'background') handler(state === 'active');
+  });
+  return () => subscription.remove();
+};
+
+/** An empty address is the web app's own origin. */
+export function createDeviceServices(
+  apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? '',
+): Omit<Services, 'push'> {
+  return {
+    apiUrl,
+    // Only the XHR adapter uploads a file from its address.
+    http: axios.create({ adapter: 'xhr' }),
+    storage,
+    vault,
+    photos: photoStore,
+    connectivity: { onNetworkChange: watchNetwork(apiUrl), onForegroundChange },
+    clock,
+    tabs: createTabs(),
+    newId: randomUUID,
+  };
+}
