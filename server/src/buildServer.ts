@@ -1,0 +1,27 @@
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { requireSignIn } from './auth/requireSignIn';
+import { authRoutes } from './auth/routes';
+import { applyConventions } from './http/conventions';
+import { replyWithError } from './http/errors';
+import { healthRoutes } from './http/health';
+import type { Routes, Services } from './http/routes';
+
+export interface ServerOptions extends Services {
+  /** Fastify's own options, such as `logger` and `trustProxy`. */
+  fastify?: FastifyServerOptions;
+  /** Runs before any route exists, for plugins that must see them all. */
+  extend?: (app: FastifyInstance) => Promise<void> | void;
+}
+
+const FEATURES: Routes[] = [healthRoutes, authRoutes];
+
+/** The API, not yet listening. */
+export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
+  const { fastify, extend, ...services } = options;
+  const app = Fastify({ ...fastify, frameworkErrors: replyWithError });
+  await extend?.(app);
+  await applyConventions(app);
+  requireSignIn(app, services);
+  for (const routes of FEATURES) await app.register(routes, services);
+  return app;
+}

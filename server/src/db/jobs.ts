@@ -1,0 +1,29 @@
+import { sql, type RawBuilder } from 'kysely';
+import type { Db } from './database';
+
+/** Every job that a write can enqueue, with its payload. */
+export interface JobPayloads {
+  mail_reply: { commentId: string };
+}
+
+export interface JobOptions {
+  runAt?: string;
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+  maxAttempts?: number;
+}
+
+export type Job = {
+  [Name in keyof JobPayloads]: { name: Name; payload: JobPayloads[Name] } & JobOptions;
+}[keyof JobPayloads];
+
+/** The call that enqueues a job, for a statement that also writes its cause. */
+export function addJobCall({ name, payload, runAt, key, maxAttempts }: Job): RawBuilder<unknown> {
+  return sql`graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
+    run_at => ${runAt ?? null}, job_key => ${key ?? null}, max_attempts => ${maxAttempts ?? null})`;
+}
+
+/** Given a transaction, the job exists only if that transaction commits. */
+export async function enqueueJob(db: Db, job: Job): Promise<void> {
+  await sql`select from ${addJobCall(job)}`.execute(db);
+}
