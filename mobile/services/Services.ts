@@ -1,4 +1,5 @@
 import type { AxiosInstance } from 'axios';
+import type { PhotoPicker } from './photoPicker/PhotoPicker';
 import type { PushService } from './push/PushService';
 
 export type Unsubscribe = () => void;
@@ -56,6 +57,7 @@ export interface Services {
   storage: KeyValueStorage;
   vault: TokenVault;
   photos: PhotoStore;
+  photoPicker: PhotoPicker;
   connectivity: Connectivity;
   clock: Clock;
   tabs: Tabs;

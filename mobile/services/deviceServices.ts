@@ -4,6 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { clock } from './clock';
 import { watchNetwork } from './network';
+import { systemPhotoPicker } from './photoPicker/systemPhotoPicker';
 import { photoStore } from './photoStore';
 import type { Connectivity, Services } from './Services';
 import { storage } from './storage';
@@ -28,6 +29,7 @@ export function createDeviceServices(
     storage,
     vault,
     photos: photoStore,
+    photoPicker: systemPhotoPicker,
     connectivity: { onNetworkChange: watchNetwork(apiUrl), onForegroundChange },
     clock,
     tabs: createTabs(),
