@@ -10,7 +10,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
 import { LATEST_ONLY, selectAllTickets } from './ticketSelectors';
 
-const TYPING_PAUSE_MS = 250;
+export const TYPING_PAUSE_MS = 250;
 /** The next page is fetched this many rows before it is needed. */
 const LOOKAHEAD = 20;
 

@@ -1,0 +1,42 @@
+import {
+  customerInputSchema,
+  newTicketSchema,
+  prioritySchema,
+  type NewTicket,
+  type Priority,
+} from '@rovedesk/core';
+import type { UseFormReturn } from 'react-hook-form';
+import type * as z from 'zod';
+
+export const DEFAULT_PRIORITY: Priority = 'normal';
+
+/** The API's own rules, over the flat fields that a draft can hold. */
+export const ticketFormSchema = newTicketSchema
+  .omit({ id: true, customer: true, attachmentIds: true })
+  .extend({ ...customerInputSchema.shape, priority: prioritySchema.nullable() })
+  .transform(({ email, name, phone, priority, ...rest }): NewTicket => ({
+    ...rest,
+    priority: priority ?? DEFAULT_PRIORITY,
+    customer: { email, name, phone },
+  }));
+
+export type TicketValues = z.input<typeof ticketFormSchema>;
+export type TicketForm = UseFormReturn<TicketValues, unknown, NewTicket>;
+
+export function valuesOf({ customer, subject, description, ...ticket }: NewTicket): TicketValues {
+  return {
+    email: customer.email,
+    subject,
+    description,
+    name: customer.name ?? '',
+    phone: customer.phone ?? '',
+    priority: ticket.priority ?? null,
+    typeId: ticket.typeId ?? null,
+    categoryId: ticket.categoryId ?? null,
+    groupId: ticket.groupId ?? null,
+    assigneeId: ticket.assigneeId ?? null,
+    dueAt: ticket.dueAt ?? null,
+  };
+}
+
+export const BLANK_TICKET = valuesOf({ customer: { email: '' }, subject: '', description: '' });
