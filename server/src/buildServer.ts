@@ -1,10 +1,14 @@
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import { requireSignIn } from './auth/requireSignIn';
 import { authRoutes } from './auth/routes';
+import { customerRoutes } from './customers/routes';
 import { applyConventions } from './http/conventions';
 import { replyWithError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { Routes, Services } from './http/routes';
+import { syncRoutes } from './sync/routes';
+import { ticketReadRoutes } from './tickets/readRoutes';
+import { ticketWriteRoutes } from './tickets/writeRoutes';
 
 export interface ServerOptions extends Services {
   /** Fastify's own options, such as `logger` and `trustProxy`. */
@@ -13,7 +17,14 @@ export interface ServerOptions extends Services {
   extend?: (app: FastifyInstance) => Promise<void> | void;
 }
 
-const FEATURES: Routes[] = [healthRoutes, authRoutes];
+const FEATURES: Routes[] = [
+  healthRoutes,
+  authRoutes,
+  ticketReadRoutes,
+  ticketWriteRoutes,
+  customerRoutes,
+  syncRoutes,
+];
 
 /** The API, not yet listening. */
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {

@@ -1,7 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, timeAfter, type User } from '@rovedesk/core';
 import { sql } from 'kysely';
-import { USER_COLUMNS } from '../db/columns';
+import { columnList, USER_COLUMNS } from '../db/columns';
 import { runPrepared, type Db } from '../db/database';
 import { ApiError, type Failure } from '../http/errors';
 
@@ -43,7 +43,7 @@ export async function startSession(
   return token;
 }
 
-const userColumns = sql.raw(USER_COLUMNS.map((column) => `users."${column}"`).join(', '));
+const userColumns = columnList(USER_COLUMNS, 'users');
 
 /** The session that a token opens. Throws a 401 if there is none. */
 export async function resumeSession(db: Db, token: string, now: string): Promise<SignIn> {

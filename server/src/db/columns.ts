@@ -5,6 +5,7 @@ import {
   ticketEventSchema,
   userSchema,
 } from '@rovedesk/core';
+import { sql, type RawBuilder } from 'kysely';
 
 // What the API shows of each table that also holds columns of the server's own.
 
@@ -13,3 +14,8 @@ export const LIST_ENTRY_COLUMNS = listEntrySchema.keyof().options;
 export const CUSTOMER_COLUMNS = customerSchema.keyof().options;
 export const COMMENT_COLUMNS = commentSchema.keyof().options;
 export const EVENT_COLUMNS = ticketEventSchema.keyof().options;
+
+/** Columns as one piece of text, for the hand-written statements that run on every request. */
+export function columnList(columns: readonly string[], table?: string): RawBuilder<unknown> {
+  return sql.raw(columns.map((column) => (table ? `${table}."${column}"` : `"${column}"`)).join());
+}

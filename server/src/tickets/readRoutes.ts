@@ -1,0 +1,51 @@
+import {
+  filtersFor,
+  ticketDetailQuerySchema,
+  ticketDetailSchema,
+  ticketPageQuerySchema,
+  ticketPageSchema,
+  workloadSchema,
+} from '@rovedesk/core';
+import { ApiError } from '../http/errors';
+import { idParams, type Routes } from '../http/routes';
+import { countOpenTickets, listTicketPage } from './listTickets';
+import { assertVisible } from './readTicket';
+import { findDetail } from './timeline';
+
+export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
+  app.get(
+    '/tickets',
+    { schema: { querystring: ticketPageQuerySchema, response: { 200: ticketPageSchema } } },
+    ({ user, query }) => {
+      if (query.filter && !filtersFor(user).includes(query.filter)) {
+        const message = 'Only managers and admins can list all open tickets.';
+        throw new ApiError({ status: 403, code: 'forbidden', message });
+      }
+      return listTicketPage(db, user, query, clock.now());
+    },
+  );
+
+  app.get(
+    '/tickets/counts',
+    { schema: { response: { 200: workloadSchema } } },
+    async ({ user }) => ({
+      items: await countOpenTickets(db, user, clock.now()),
+    }),
+  );
+
+  app.get(
+    '/tickets/:id',
+    {
+      schema: {
+        params: idParams,
+        querystring: ticketDetailQuerySchema,
+        response: { 200: ticketDetailSchema },
+      },
+    },
+    async ({ user, params, query }) => {
+      const detail = await findDetail(db, params.id, query.since);
+      assertVisible(user, detail);
+      return detail;
+    },
+  );
+};
