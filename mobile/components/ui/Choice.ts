@@ -1,0 +1,15 @@
+import type { IconName } from './Icon';
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  icon?: IconName;
+}
+
+/** What every control that picks one of several takes. */
+export interface ChoiceProps<Value, Extra = unknown> {
+  label: string;
+  options: readonly (Choice<Value> & Extra)[];
+  value: Value | undefined;
+  onChange: (value: NoInfer<Value>) => void;
+}

@@ -1,0 +1,98 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radius, size, space, themedStyles } from '@/theme';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** Stays in view below the title, such as a search box. The sheet then keeps one height. */
+  pinned?: ReactNode;
+  /** Pads and spaces the content, for anything but rows. */
+  padded?: boolean;
+  children: ReactNode;
+}
+
+const STEADY_HEIGHT = ['80%'];
+const SLIDE = { duration: 200 };
+
+/** Shown for as long as it is mounted. It grows with its content, and then scrolls. */
+export function Sheet({ title, onClose, pinned, padded, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  return (
+    <Overlay label={title} onClose={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        onClose={onClose}
+        enableDynamicSizing={!pinned}
+        snapPoints={pinned ? STEADY_HEIGHT : undefined}
+        topInset={insets.top + space.xl}
+        animationConfigs={SLIDE}
+        // By default the sheet is one "slider" to a screen reader, which hides its content.
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        handleComponent={null}
+        backgroundComponent={null}
+        style={[styles.sheet, { marginHorizontal: Math.max(0, (width - size.sheet) / 2) }]}
+      >
+        <BottomSheetScrollView stickyHeaderIndices={[0]} keyboardShouldPersistTaps="handled">
+          <View style={styles.header}>
+            <View style={styles.grip} />
+            <View style={styles.titleRow}>
+              <Text
+                role="heading"
+                aria-level={2}
+                variant="heading"
+                color="brand"
+                numberOfLines={2}
+                style={styles.title}
+              >
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+            </View>
+            {pinned && <View style={styles.pinned}>{pinned}</View>}
+          </View>
+          <View style={[padded && styles.padded, { paddingBottom: insets.bottom + space.lg }]}>
+            {children}
+          </View>
+        </BottomSheetScrollView>
+      </BottomSheet>
+    </Overlay>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  sheet: {
+    overflow: 'hidden',
+    borderTopLeftRadius: radius.band,
+    borderTopRightRadius: radius.band,
+    backgroundColor: colors.card,
+  },
+  header: { paddingTop: space.sm, backgroundColor: colors.card },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    borderRadius: radius.pill,
+    backgroundColor: colors.border,
+  },
+  titleRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: space.xs,
+    paddingLeft: space.lg,
+  },
+  title: { flex: 1 },
+  pinned: { paddingHorizontal: space.lg, paddingBottom: space.md },
+  padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
+}));

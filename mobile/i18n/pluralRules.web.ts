@@ -1,0 +1,2 @@
+// Browsers have Intl.PluralRules, so their bundle leaves the polyfill out.
+export {};
