@@ -1,2 +1,11 @@
 export { common } from './common';
 export { time } from './time';
+export { photos } from './photos';
+export { resolve } from './resolve';
+export { composer } from './composer';
+export { unsent } from './unsent';
+export { savedReplies } from './savedReplies';
+export { create } from './create';
+export { tickets } from './tickets';
+export { ticketList } from './ticketList';
+export { ticketDetail } from './ticketDetail';

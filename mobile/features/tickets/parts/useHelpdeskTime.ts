@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { selectNow } from '@/features/connection/connectionSlice';
+import { selectHelpdesk } from '@/features/directory/selectors';
+import { formatDateTime } from '@/i18n/time';
+import { useAppSelector } from '@/store/hooks';
+
+/** A time on the helpdesk's clock, if that reads differently from the phone's. */
+export function useHelpdeskTime(instant: string | null): string | undefined {
+  const { t } = useTranslation();
+  const now = useAppSelector(selectNow);
+  const { timeZone } = useAppSelector(selectHelpdesk);
+  if (!instant) return undefined;
+  const time = formatDateTime(instant, now, timeZone);
+  if (time === formatDateTime(instant, now)) return undefined;
+  const zone = timeZone.replace(/^.*\//, '').replaceAll('_', ' ');
+  return t('tickets.due.atHelpdesk', { time, zone });
+}
