@@ -6,6 +6,7 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('./mobile', import.meta.url)) } },
   test: {
     include: ['{core,server,dev,test}/**/*.test.ts'],
+    silent: 'passed-only',
     testTimeout: 60_000,
     hookTimeout: 60_000,
     // Each server suite holds a pool, and PostgreSQL allows 100 connections by default.
