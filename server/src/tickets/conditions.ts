@@ -21,6 +21,9 @@ const statusIn = (statuses: readonly Status[]): Condition =>
 export const IS_OPEN = statusIn(OPEN_STATUSES);
 const IS_DONE = statusIn(DONE_STATUSES);
 
+/** As the indexes spell it: a ticket with no due time comes last. */
+export const DUE = sql`coalesce("dueAt", 'infinity')`;
+
 export const allOf = (conditions: Condition[]): Condition =>
   conditions.length > 0 ? sql`${sql.join(conditions, sql` and `)}` : sql`true`;
 
@@ -39,7 +42,7 @@ function inFilter(filter: Filter, viewer: Viewer, now: string): Condition {
     case 'all_open':
       return IS_OPEN;
     case 'overdue':
-      return sql`${IS_OPEN} and "dueAt" < ${now}`;
+      return sql`${IS_OPEN} and ${DUE} < ${now}`;
     case 'resolved':
       return IS_DONE;
   }

@@ -14,7 +14,15 @@ import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { runPrepared, type Db } from '../db/database';
 import { encodeCursor, pageStart } from '../http/cursor';
-import { allOf, holdsWords, IS_OPEN, narrowedBy, visibleTo, type Condition } from './conditions';
+import {
+  allOf,
+  DUE,
+  holdsWords,
+  IS_OPEN,
+  narrowedBy,
+  visibleTo,
+  type Condition,
+} from './conditions';
 import { TICKET_FIELDS } from './readTicket';
 
 const time = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
@@ -34,9 +42,8 @@ const ORDERS: Record<Sort, { by: RawBuilder<unknown>; after: (place: Place) => C
     after: ({ updatedAt, number }) => sql`("updatedAt", number) < (${updatedAt}, ${number})`,
   },
   due: {
-    by: sql`coalesce("dueAt", 'infinity'), number`,
-    after: ({ dueAt, number }) =>
-      sql`(coalesce("dueAt", 'infinity'), number) > (${dueAt ?? 'infinity'}, ${number})`,
+    by: sql`${DUE}, number`,
+    after: ({ dueAt, number }) => sql`(${DUE}, number) > (${dueAt ?? 'infinity'}, ${number})`,
   },
   priority: {
     by: sql`priority desc, "updatedAt" desc, number desc`,

@@ -177,6 +177,8 @@ const tickets = `
 
 const open = `status in ('new', 'open', 'pending')`;
 const done = `status in ('resolved', 'closed')`;
+const owned = `${open} and "assigneeId" is not null`;
+const forFilters = `include ("groupId", "assigneeId", "dueAt")`;
 const due = `coalesce("dueAt", 'infinity')`;
 
 const listIndexes = `
@@ -189,13 +191,18 @@ const listIndexes = `
   create index tickets_customer on tickets ("customerId");
   create index tickets_search on tickets using gin ("searchText" gin_trgm_ops)
     with (gin_pending_list_limit = 256);
+  -- A finer sample lets the planner tell a rare word from a common one.
+  alter table tickets alter "searchText" set statistics 1000;
 
-  create index tickets_open on tickets ("updatedAt", number)
-    include ("groupId", "assigneeId", "dueAt") where ${open};
-  create index tickets_open_due on tickets (${due}, number) where ${open};
-  create index tickets_open_priority on tickets (priority, "updatedAt", number) where ${open};
-  create index tickets_open_assigned on tickets ("assigneeId", "updatedAt", number)
-    where ${open} and "assigneeId" is not null;
+  create index tickets_open on tickets ("updatedAt", number) ${forFilters} where ${open};
+  create index tickets_open_due on tickets (${due}, number) ${forFilters} where ${open};
+  create index tickets_open_priority on tickets (priority, "updatedAt", number) ${forFilters}
+    where ${open};
+  create index tickets_own on tickets ("assigneeId", "updatedAt", number) where ${owned};
+  create index tickets_own_due on tickets ("assigneeId", ${due}, number) include ("dueAt")
+    where ${owned};
+  create index tickets_own_priority on tickets ("assigneeId", priority, "updatedAt", number)
+    where ${owned};
   create index tickets_open_unassigned on tickets ("updatedAt", number) include ("groupId")
     where ${open} and "assigneeId" is null;
 
