@@ -38,7 +38,7 @@ export function AssigneeSheet({ groupId, value, onPick, onClose }: Props): React
   const [typed, setTyped] = useState('');
 
   const groupIds = [groupId].flat();
-  const people = groupIds.reduce(assignableUsers, users);
+  const people = groupIds.reduce(assignableUsers, assignableUsers(users, null));
   const { words } = parseSearch(typed);
   const options = people
     .filter(({ name, email }) => holdsEveryWord(foldText(`${name} ${email}`), words))

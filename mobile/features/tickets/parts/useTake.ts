@@ -1,13 +1,16 @@
-import type { Ticket } from '@rovedesk/core';
+import { isOpen, type Ticket } from '@rovedesk/core';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
 import { showToast } from '@/components/ui/Toast';
 import { selectMe } from '@/features/directory/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
-import { useAppSelector } from '@/store/hooks';
-import type { AsyncThunk } from '@/store/types';
+import type { AsyncThunk, RootState } from '@/store/types';
 import { takeTicket, updateTicket } from '../data/ticketActions';
+import { selectTicket } from '../data/ticketSelectors';
 import { ticketNumber } from './ticketNumber';
+
+export const canBeTaken = (ticket: Ticket): boolean => isOpen(ticket) && ticket.assigneeId === null;
 
 /** Taking a new ticket opened it, so the undo makes it new again. */
 const undoTake = ({ id, status }: Ticket, myId: string): AsyncThunk =>
@@ -19,19 +22,22 @@ const undoTake = ({ id, status }: Ticket, myId: string): AsyncThunk =>
   );
 
 /** Takes a ticket, and offers to give it back. */
-export function useTake(): (ticket: Ticket) => Promise<void> {
+export function useTake(): (ticketId: string) => Promise<void> {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const myId = useAppSelector((state) => selectMe(state).id);
+  const store = useStore<RootState>();
   return useCallback(
-    async (ticket) => {
-      if (!(await attempt(takeTicket(ticket.id)))) return;
+    async (ticketId) => {
+      const before = store.getState();
+      const ticket = selectTicket(before, ticketId);
+      if (!ticket || !(await attempt(takeTicket(ticketId)))) return;
+      const undo = undoTake(ticket, selectMe(before).id);
       showToast({
         kind: 'success',
         text: t('tickets.take.done', { ticket: ticketNumber(ticket) }),
-        action: { label: t('common.undo'), onPress: () => attempt(undoTake(ticket, myId)) },
+        action: { label: t('common.undo'), onPress: () => attempt(undo) },
       });
     },
-    [attempt, myId, t],
+    [attempt, store, t],
   );
 }

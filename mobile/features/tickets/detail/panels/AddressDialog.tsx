@@ -1,0 +1,36 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { customerInputSchema } from '@rovedesk/core';
+import type { ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { EMAIL_INPUT } from '@/components/ui/TextField';
+import { EditDialog, type EditProps } from './EditDialog';
+
+const resolver = zodResolver(customerInputSchema.pick({ email: true }));
+
+export function AddressDialog(props: EditProps): ReactNode {
+  const { t } = useTranslation();
+  const form = useForm({ resolver, defaultValues: { email: props.ticket.customer.email } });
+  return (
+    <EditDialog
+      {...props}
+      icon="at-outline"
+      title={t('ticketDetail.customer.move')}
+      message={t('ticketDetail.customer.moveHint')}
+      confirmLabel={t('ticketDetail.customer.moveConfirm')}
+      form={form}
+      toChanges={(customer) => ({ customer })}
+    >
+      <FormTextField
+        {...EMAIL_INPUT}
+        required
+        autoFocus
+        control={form.control}
+        name="email"
+        label={t('ticketDetail.customer.email')}
+        autoComplete="off"
+      />
+    </EditDialog>
+  );
+}

@@ -1,0 +1,62 @@
+import type { Ticket, TicketChanges } from '@rovedesk/core';
+import { useState, type ReactNode } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Dialog, type DialogProps } from '@/components/ui/Dialog';
+import { useAttempt } from '@/hooks/useAttempt';
+import { updateTicket } from '../../data/ticketActions';
+
+export interface EditProps {
+  ticket: Ticket;
+  onClose: () => void;
+}
+
+interface Props<Values extends FieldValues, Parsed>
+  extends EditProps, Pick<DialogProps, 'icon' | 'title' | 'message' | 'children'> {
+  confirmLabel?: string;
+  form: UseFormReturn<Values, unknown, Parsed>;
+  toChanges: (values: Parsed) => TicketChanges;
+}
+
+/** A small form that changes a ticket. It asks before it drops what was typed. */
+export function EditDialog<Values extends FieldValues, Parsed>({
+  ticket,
+  form,
+  toChanges,
+  confirmLabel,
+  onClose,
+  children,
+  ...dialog
+}: Props<Values, Parsed>): ReactNode {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const [leaving, setLeaving] = useState(false);
+  const { isDirty, isSubmitting } = form.formState;
+  const save = form.handleSubmit(async (values) => {
+    if (!isDirty || (await attempt(updateTicket(ticket.id, toChanges(values))))) onClose();
+  });
+
+  return (
+    <Dialog
+      {...dialog}
+      confirmLabel={confirmLabel ?? t('common.save')}
+      busy={isSubmitting}
+      onConfirm={save}
+      onClose={isDirty ? () => setLeaving(true) : onClose}
+    >
+      {children}
+      {leaving && (
+        <Dialog
+          danger
+          icon="trash-outline"
+          title={t('common.unsaved.title')}
+          message={t('common.unsaved.message')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.unsaved.keep')}
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,63 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
+import type { ScrollViewProps } from 'react-native';
+import type { TimelineEntry } from '../../data/timelineSelectors';
+
+/** An end that is nearer than this is one flick away, and needs no button. */
+const FAR = 600;
+const AT_END = 48;
+
+export type End = 'latest' | 'top';
+
+interface TimelineScroll {
+  listProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
+    ref: Ref<FlashListRef<TimelineEntry>>;
+  };
+  /** The end that is worth a button. */
+  farEnd: End | undefined;
+  jumpTo: (end: End) => void;
+}
+
+/** Shows the user what they just sent, and keeps up with new entries while they are at the end. */
+export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineScroll {
+  const list = useRef<FlashListRef<TimelineEntry>>(null);
+  const measures = useRef({ offset: 0, viewport: 0, content: 0 });
+  const [farEnd, setFarEnd] = useState<End>();
+
+  function distanceToEnd(): number {
+    const { offset, viewport, content } = measures.current;
+    return viewport === 0 ? 0 : content - viewport - offset;
+  }
+
+  function measured(change: Partial<typeof measures.current>): void {
+    Object.assign(measures.current, change);
+    if (distanceToEnd() > FAR) setFarEnd('latest');
+    else setFarEnd(measures.current.offset > 2 * FAR ? 'top' : undefined);
+  }
+
+  function jumpTo(end: End): void {
+    if (end === 'top') list.current?.scrollToTop({ animated: false });
+    else list.current?.scrollToEnd({ animated: false });
+  }
+
+  const known = useRef(entries);
+  const follow = useEffectEvent(() => {
+    const added = entries.slice(known.current.length);
+    known.current = entries;
+    const wroteOne = added.some(({ kind, action }) => kind === 'comment' && action);
+    const readsTheEnd = measures.current.offset > 0 && distanceToEnd() < AT_END;
+    if (wroteOne || (added.length > 0 && readsTheEnd)) jumpTo('latest');
+  });
+  useEffect(() => follow(), [entries]);
+
+  return {
+    farEnd,
+    jumpTo,
+    listProps: {
+      ref: list,
+      onScroll: ({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y }),
+      onLayout: ({ nativeEvent }) => measured({ viewport: nativeEvent.layout.height }),
+      onContentSizeChange: (_width, content) => measured({ content }),
+    },
+  };
+}

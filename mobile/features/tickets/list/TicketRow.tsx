@@ -1,0 +1,107 @@
+import { memo, useCallback, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { t } from '@/i18n';
+import { radius, space, themedStyles } from '@/theme';
+import { RowFace } from './RowFace';
+import { spokenRow, useRowFacts } from './rowFacts';
+import { TakeButton } from './TakeButton';
+import { useSwipeRight } from './useSwipeRight';
+
+export interface RowHandlers {
+  onOpen: (id: string) => void;
+  onToggle: (id: string) => void;
+  onTake: (id: string) => void;
+}
+
+interface Props extends RowHandlers {
+  id: string;
+  /** Undefined while the user isn't selecting. */
+  checked: boolean | undefined;
+  /** It is open in the pane beside the list. */
+  current: boolean;
+}
+
+/** It selects its own ticket, so a change to one ticket renders one row. */
+export const TicketRow = memo(function TicketRow({
+  id,
+  checked,
+  current,
+  onOpen,
+  onToggle,
+  onTake,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const facts = useRowFacts(id);
+  const selecting = checked !== undefined;
+  const offersTake = Boolean(facts?.takeable) && !selecting;
+  const take = useCallback(() => onTake(id), [onTake, id]);
+  const swipe = useSwipeRight(offersTake, take);
+  if (!facts) return null;
+
+  function press(): void {
+    if (selecting) onToggle(id);
+    else if (!swipe.isMoving()) onOpen(id);
+  }
+
+  return (
+    <View style={styles.row}>
+      {offersTake && (
+        <View aria-hidden style={styles.underlay}>
+          <Icon name="person-add-outline" color="onPrimary" />
+          <Text variant="small" strong color="onPrimary">
+            {t('tickets.take.label')}
+          </Text>
+        </View>
+      )}
+      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+        <Animated.View style={[styles.card, (checked ?? current) && styles.marked, swipe.style]}>
+          <Touchable
+            role={selecting ? 'checkbox' : 'button'}
+            aria-label={spokenRow(facts)}
+            aria-checked={checked}
+            accessibilityActions={[
+              ...(offersTake ? [{ name: 'take', label: t('tickets.take.label') }] : []),
+              { name: 'select', label: t('ticketList.row.select') },
+            ]}
+            onAccessibilityAction={({ nativeEvent }) =>
+              nativeEvent.actionName === 'take' ? take() : onToggle(id)
+            }
+            onPress={press}
+            onLongPress={() => onToggle(id)}
+            style={styles.face}
+          >
+            <RowFace facts={facts} checked={checked} offersTake={offersTake} />
+          </Touchable>
+          {offersTake && <TakeButton number={facts.number} onPress={take} />}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors, shadows }) => ({
+  row: { marginHorizontal: space.lg, marginVertical: 5 },
+  underlay: {
+    position: 'absolute',
+    inset: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingStart: space.lg,
+    borderRadius: radius.card,
+    backgroundColor: colors.primary,
+  },
+  card: { borderRadius: radius.card, backgroundColor: colors.card, boxShadow: shadows.card },
+  marked: { boxShadow: `0 0 0 2px ${colors.primary}` },
+  face: {
+    gap: space.xxs,
+    paddingHorizontal: 14,
+    paddingVertical: space.md,
+    borderRadius: radius.card,
+  },
+}));
