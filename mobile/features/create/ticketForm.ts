@@ -5,7 +5,9 @@ import {
   type NewTicket,
   type Priority,
 } from '@rovedesk/core';
+import type { RefCallback } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
+import type { View } from 'react-native';
 import type * as z from 'zod';
 
 export const DEFAULT_PRIORITY: Priority = 'normal';
@@ -23,6 +25,15 @@ export const ticketFormSchema = newTicketSchema
 export type TicketValues = z.input<typeof ticketFormSchema>;
 export type TicketForm = UseFormReturn<TicketValues, unknown, NewTicket>;
 
+/** A ref for the view around a field, by which it can be scrolled to. */
+export type Anchor = (name: keyof TicketValues) => RefCallback<View>;
+
+export interface FormCardProps {
+  form: TicketForm;
+  anchor: Anchor;
+}
+
+/** In the order in which the form shows them. */
 export function valuesOf({ customer, subject, description, ...ticket }: NewTicket): TicketValues {
   return {
     email: customer.email,

@@ -22,6 +22,9 @@ export function selectStranding(
   return rowOf(removals, ownerId)?.removed ?? (meta.syncedAt ? 'gone' : null);
 }
 
+export const selectStrandedKeys = (state: RootState): string[] =>
+  Object.keys(state.drafts).filter((key) => selectStranding(state, key));
+
 /** Every draft, but for the correction of an action that is itself still listed. */
 export function selectDraftKeys(state: RootState): string[] {
   return Object.keys(state.drafts).filter((key) => {
@@ -35,7 +38,7 @@ export function selectAttentionCount(state: RootState): number {
   return (
     selectActions(state).filter(({ failure }) => failure).length +
     Object.keys(state.queue.unreadable).length +
-    Object.keys(state.drafts).filter((key) => selectStranding(state, key)).length
+    selectStrandedKeys(state).length
   );
 }
 

@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Card } from '@/components/ui/Card';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { grid } from './grid';
+import type { FormCardProps } from './ticketForm';
+
+export function ContactCard({ form, anchor }: FormCardProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('create.customer')} icon="person-outline">
+      <View style={grid.rows}>
+        <View ref={anchor('name')} style={grid.wide}>
+          <FormTextField
+            control={form.control}
+            name="name"
+            label={t('create.name')}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => form.setFocus('phone')}
+          />
+        </View>
+        <View ref={anchor('phone')} style={grid.wide}>
+          <FormTextField
+            control={form.control}
+            name="phone"
+            label={t('create.phone')}
+            inputMode="tel"
+            autoComplete="off"
+          />
+        </View>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  CUSTOMER_NAME_PLACEHOLDER,
+  savedReplyInputSchema,
+  type SavedReplyInput,
+} from '@rovedesk/core';
+import type { AxiosRequestConfig } from 'axios';
+import { useState, type ReactNode } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { FormTextField } from '@/components/ui/FormTextField';
+import { Notice } from '@/components/ui/Notice';
+import { selectOnline } from '@/features/connection/connectionSlice';
+import { changeDirectory } from '@/features/directory/changeDirectory';
+import { useAttempt } from '@/hooks/useAttempt';
+import { useAppSelector } from '@/store/hooks';
+
+/** It has no id until it is saved. */
+export type EditedReply = SavedReplyInput & { id?: string };
+
+interface Props {
+  reply: EditedReply;
+  onClose: () => void;
+}
+
+export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const attempt = useAttempt();
+  const online = useAppSelector(selectOnline);
+  const [busy, setBusy] = useState(false);
+  const [question, setQuestion] = useState<'discard' | 'delete'>();
+  const {
+    control,
+    handleSubmit,
+    formState: { isDirty },
+  } = useForm({ resolver: zodResolver(savedReplyInputSchema), defaultValues: { title, body } });
+  const url = id ? `/saved-replies/${id}` : '/saved-replies';
+
+  async function send(request: AxiosRequestConfig): Promise<void> {
+    setQuestion(undefined);
+    setBusy(true);
+    if (await attempt(changeDirectory({ url, ...request }))) onClose();
+    else setBusy(false);
+  }
+
+  return (
+    <Dialog
+      icon="chatbox-ellipses-outline"
+      title={t(id ? 'savedReplies.edit' : 'savedReplies.add')}
+      confirmLabel={t('common.save')}
+      busy={busy}
+      onConfirm={handleSubmit((data) => send({ method: id ? 'PATCH' : 'POST', data }))}
+      onClose={isDirty ? () => setQuestion('discard') : onClose}
+    >
+      {!online && (
+        <Notice tone="offline" icon="cloud-offline-outline" text={t('savedReplies.offline')} />
+      )}
+      <FormTextField required control={control} name="title" label={t('savedReplies.titleField')} />
+      <FormTextField
+        required
+        multiline
+        control={control}
+        name="body"
+        label={t('savedReplies.bodyField')}
+        hint={t('savedReplies.bodyHint', { placeholder: CUSTOMER_NAME_PLACEHOLDER })}
+      />
+      {id && (
+        <Button
+          compact
+          danger
+          variant="plain"
+          icon="trash-outline"
+          label={t('savedReplies.delete')}
+          disabled={busy}
+          onPress={() => setQuestion('delete')}
+        />
+      )}
+      {question === 'delete' && (
+        <Dialog
+          danger
+          icon="trash-outline"
+          title={t('savedReplies.deleteTitle')}
+          message={t('savedReplies.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          onConfirm={() => send({ method: 'DELETE' })}
+          onClose={() => setQuestion(undefined)}
+        />
+      )}
+      {question === 'discard' && (
+        <Dialog
+          danger
+          icon="alert-outline"
+          title={t('common.unsaved.title')}
+          message={t('common.unsaved.message')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.unsaved.keep')}
+          onConfirm={onClose}
+          onClose={() => setQuestion(undefined)}
+        />
+      )}
+    </Dialog>
+  );
+}

@@ -1,0 +1,26 @@
+export const composer = {
+  mode: 'Who sees this',
+  reply: {
+    tab: 'Public',
+    mode: 'Public reply',
+    field: 'Reply',
+    placeholder: 'Write a reply…',
+    send: 'Send reply',
+  },
+  note: {
+    tab: 'Private',
+    mode: 'Private note',
+    field: 'Note',
+    placeholder: 'Write a private note…',
+    send: 'Send note',
+  },
+  recipient: 'To {{recipient}}',
+  teamOnly: 'Only your team sees this',
+  sendAnd: { resolved: 'Send and resolve', pending: 'Send and set pending' },
+  reopens: 'A public reply reopens this ticket.',
+  colleague: '{{name}} commented while you were writing.',
+  someone: 'A colleague',
+  dismiss: 'Dismiss',
+  leftovers: 'Your unsent work on this ticket is kept.',
+  closed: 'This ticket is closed and read-only.',
+} as const;

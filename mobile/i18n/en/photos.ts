@@ -1,0 +1,30 @@
+export const photos = {
+  label: 'Photos',
+  limits: 'Up to {{max, number}} photos, each up to {{megabytes, number}} MB.',
+  camera: 'Take a photo with the camera',
+  library: 'Add photos from the library',
+  preparing: 'Preparing photos',
+  open: 'Open {{name}}',
+  remove: 'Remove {{name}}',
+  uploading: 'Uploading {{name}}',
+  waiting: 'Waiting to upload',
+  recovered: 'The photos that you picked are in your draft.',
+  problem: {
+    tooMany: 'You can attach up to {{max, number}} photos.',
+    tooLarge: '{{name}} is over {{megabytes, number}} MB. Choose a smaller photo.',
+    unreadable: "{{name}} can't be read as a photo. Choose a JPEG or PNG.",
+    notPicked: "Couldn't get the photo. Choose a JPEG or PNG, or try again.",
+    noSpace: "This device's storage is full. Free some space and add the photo again.",
+    denied:
+      "Rovedesk isn't allowed to use the camera or photos. Allow it in the system settings to attach pictures.",
+  },
+  openSettings: 'Open settings',
+  viewer: {
+    title: 'Photo viewer',
+    position: '{{position, number}} of {{total, number}}',
+    previous: 'Previous photo',
+    next: 'Next photo',
+    zoom: 'Zoom in or out',
+    unavailable: "This photo isn't saved on this device. It will show once you're online.",
+  },
+} as const;

@@ -1,0 +1,18 @@
+export const savedReplies = {
+  title: 'Saved replies',
+  search: 'Search saved replies',
+  empty: 'No saved replies yet.',
+  emptyHint: 'Save an answer that you give often, and the whole team can use it.',
+  add: 'New saved reply',
+  addTyped: 'Save what you typed',
+  edit: 'Edit saved reply',
+  editNamed: 'Edit {{title}}',
+  insertNamed: 'Insert {{title}}',
+  titleField: 'Title',
+  bodyField: 'Text',
+  bodyHint: "{{placeholder}} becomes the customer's name.",
+  offline: 'Saving this needs a connection.',
+  delete: 'Delete saved reply',
+  deleteTitle: 'Delete this saved reply?',
+  deleteMessage: 'It is removed for the whole team.',
+} as const;
