@@ -20,13 +20,15 @@ export interface Database {
 
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
-// From `2027-01-07 22:33:22.1+00`. Going through Date would cost a page of tickets a fifth of its time.
+// From `2027-01-07 22:33:22.1+00` to ISO 8601, without the cost of a Date for each.
 types.setTypeParser(
   pg.types.builtins.TIMESTAMPTZ,
   (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`,
 );
 
-const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
+// The default page cost is a spinning disk's, and keeps the planner away from the search index.
+const SESSION_SETTINGS = `
+  set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`;
 
 const statementNames = new Map<string, string>();
 

@@ -2,7 +2,7 @@ import { LIMITS, type Filter, type Ticket, type Viewer } from '@rovedesk/core';
 import { sql } from 'kysely';
 import type { Db } from '../db/database';
 import { IS_OPEN, visibleTo, type Condition } from '../tickets/conditions';
-import { findTickets, placeSchema } from '../tickets/listTickets';
+import { findTickets, placeSchema } from '../tickets/findTickets';
 import type { CopyProgress } from './cursor';
 
 const PAGE_SIZE = 250;

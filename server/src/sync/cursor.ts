@@ -1,6 +1,6 @@
 import { LIMITS } from '@rovedesk/core';
 import * as z from 'zod';
-import { placeSchema } from '../tickets/listTickets';
+import { placeSchema } from '../tickets/findTickets';
 
 const copyProgressSchema = z.object({
   stage: z.int32().min(0),

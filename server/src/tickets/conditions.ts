@@ -56,7 +56,13 @@ export function narrowedBy(query: TicketQuery, viewer: Viewer, now: string): Con
   return query.filter ? [inFilter(query.filter, viewer, now), ...narrowing] : narrowing;
 }
 
-export function holdsWords(words: readonly string[]): Condition {
-  const patterns = words.map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
-  return allOf(patterns.map((pattern) => sql`"searchText" like ${pattern}`));
+export const likePattern = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
+
+function holdsWord(word: string): Condition {
+  // Most addresses end alike, so asking the index for the ending costs much and rules out little.
+  const stem = /^.+@[^.]+(?=\.)/.exec(word)?.[0];
+  const like: Condition = sql`"searchText" like ${likePattern(stem ?? word)}`;
+  return stem ? sql`${like} and strpos("searchText", ${word}) > 0` : like;
 }
+
+export const holdsWords = (words: readonly string[]): Condition => allOf(words.map(holdsWord));

@@ -1,110 +1,50 @@
 import {
-  isAdmin,
   LIMITS,
   parseSearch,
-  prioritySchema,
   type Page,
-  type Sort,
   type Ticket,
   type TicketQuery,
   type Viewer,
   type Workload,
 } from '@rovedesk/core';
-import { sql, type RawBuilder } from 'kysely';
-import * as z from 'zod';
+import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
 import { encodeCursor, pageStart } from '../http/cursor';
-import {
-  allOf,
-  DUE,
-  holdsWords,
-  IS_OPEN,
-  narrowedBy,
-  visibleTo,
-  type Condition,
-} from './conditions';
-import { TICKET_FIELDS } from './readTicket';
+import { holdsWords, IS_OPEN, likePattern, visibleTo } from './conditions';
+import { findTickets, placeSchema, type Listing } from './findTickets';
 
-const time = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
-
-/** A ticket's place in each of the orders. */
-export const placeSchema = z.object({
-  number: z.int32(),
-  updatedAt: time,
-  dueAt: time.nullable(),
-  priority: prioritySchema,
-});
-type Place = z.infer<typeof placeSchema>;
-
-const ORDERS: Record<Sort, { by: RawBuilder<unknown>; after: (place: Place) => Condition }> = {
-  updated: {
-    by: sql`"updatedAt" desc, number desc`,
-    after: ({ updatedAt, number }) => sql`("updatedAt", number) < (${updatedAt}, ${number})`,
-  },
-  due: {
-    by: sql`${DUE}, number`,
-    after: ({ dueAt, number }) => sql`(${DUE}, number) > (${dueAt ?? 'infinity'}, ${number})`,
-  },
-  priority: {
-    by: sql`priority desc, "updatedAt" desc, number desc`,
-    after: ({ priority, updatedAt, number }) =>
-      sql`(priority, "updatedAt", number) < (${priority}, ${updatedAt}, ${number})`,
-  },
-};
-
-interface Listing {
-  viewer: Viewer;
-  now: string;
-  query: Omit<TicketQuery, 'q'>;
-  also?: Condition[];
-  after?: Place;
-  limit: number;
-}
+const SAMPLED_TICKETS = 1000;
+const FEW_MATCHES = 4000;
 
 /**
- * The latest few from each place where a viewer sees tickets. Walking all resolved tickets
- * instead would take long for someone whose groups hold few of them.
+ * Judged from the latest tickets. The planner assumes that matches are spread evenly, and would read
+ * the whole history for a word that was common only long ago.
  */
-function latestInSight(viewer: Viewer, where: Condition, limit: number): RawBuilder<unknown> {
-  const latest = (column: string, test: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
-    select number, "updatedAt" from tickets where ${where} and ${sql.ref(column)} ${test}
-    order by ${sql.ref(column)} desc, ${ORDERS.updated.by} limit ${sql.lit(limit)})`;
-  return sql`(
-    select found.* from unnest(${viewer.groupIds}::uuid[]) as own (id),
-      lateral ${latest('groupId', sql`= own.id`)} found
-    union ${latest('groupId', sql`is null`)}
-    union ${latest('assigneeId', sql`= ${viewer.id}`)}) tickets`;
-}
-
-/** The next tickets of a list. Their numbers are chosen first, mostly from an index alone. */
-export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
-  const { viewer, now, query, also = [], after, limit } = listing;
-  const { filter, sort = 'updated' } = query;
-  const order = ORDERS[sort];
-  const conditions = [...narrowedBy(query, viewer, now), ...also];
-  const isPlain = conditions.length === (filter ? 1 : 0);
-  const where = allOf(after ? [...conditions, order.after(after)] : conditions);
-  const source =
-    isPlain && filter === 'resolved' && sort === 'updated' && !isAdmin(viewer)
-      ? latestInSight(viewer, where, limit)
-      : sql`tickets where ${where} and ${visibleTo(viewer)}`;
-  const statement = sql<Ticket>`
-    select ${TICKET_FIELDS} from tickets where number = any(array(
-      select number from ${source} order by ${order.by} limit ${sql.lit(limit)}
-    )) order by ${order.by}`;
-  // The best plan for a search or a narrowed list depends on what is asked for.
-  return isPlain ? runPrepared(db, statement) : (await statement.execute(db)).rows;
+async function seemsRare(db: Db, words: string[]): Promise<boolean> {
+  const [sample] = await runPrepared(
+    db,
+    sql<{ matches: number; total: number }>`
+      select count(*) filter (where "searchText" like all(${words.map(likePattern)})) as matches,
+        (select "nextTicketNumber" from helpdesks) as total
+      from (select "searchText" from tickets order by "updatedAt" desc
+        limit ${sql.lit(SAMPLED_TICKETS)}) latest`,
+  );
+  return (sample!.matches / SAMPLED_TICKETS) * sample!.total < FEW_MATCHES;
 }
 
 async function search(db: Db, listing: Listing, typed: string): Promise<Ticket[]> {
   const { words, number } = parseSearch(typed);
-  const find = (...also: Condition[]): Promise<Ticket[]> => findTickets(db, { ...listing, also });
-  if (words.length === 0) return find();
-  if (number === null) return find(holdsWords(words));
-  const [named, others] = await Promise.all([
-    listing.after ? [] : find(sql`number = ${number}`),
-    find(holdsWords(words), sql`number <> ${number}`),
-  ]);
+  if (words.length === 0) return findTickets(db, listing);
+
+  const isFirstPageOfNumber = number !== null && !listing.after;
+  const named = isFirstPageOfNumber
+    ? await findTickets(db, { ...listing, also: [sql`number = ${number}`] })
+    : [];
+  const others = await findTickets(db, {
+    ...listing,
+    also: [holdsWords(words), sql`number is distinct from ${number}`],
+    fewMatch: await seemsRare(db, words),
+  });
   return [...named, ...others];
 }
 

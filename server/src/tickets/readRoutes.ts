@@ -1,3 +1,4 @@
+import { constants } from 'node:zlib';
 import {
   filtersFor,
   ticketDetailQuerySchema,
@@ -13,9 +14,15 @@ import { assertVisible } from './readTicket';
 import { findDetail } from './timeline';
 
 export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
+  // These replies select their columns by the schemas, so checking each row again only costs time.
+  app.setSerializerCompiler(() => JSON.stringify);
+
   app.get(
     '/tickets',
-    { schema: { querystring: ticketPageQuerySchema, response: { 200: ticketPageSchema } } },
+    {
+      compress: { zlibOptions: { level: constants.Z_BEST_SPEED } },
+      schema: { querystring: ticketPageQuerySchema, response: { 200: ticketPageSchema } },
+    },
     ({ user, query }) => {
       if (query.filter && !filtersFor(user).includes(query.filter)) {
         const message = 'Only managers and admins can list all open tickets.';

@@ -1,0 +1,88 @@
+import {
+  isAdmin,
+  prioritySchema,
+  type Sort,
+  type Ticket,
+  type TicketQuery,
+  type Viewer,
+} from '@rovedesk/core';
+import { sql, type RawBuilder } from 'kysely';
+import * as z from 'zod';
+import { runPrepared, type Db } from '../db/database';
+import { allOf, DUE, narrowedBy, visibleTo, type Condition } from './conditions';
+import { TICKET_FIELDS } from './readTicket';
+
+const time = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
+
+/** A ticket's place in each of the orders. */
+export const placeSchema = z.object({
+  number: z.int32(),
+  updatedAt: time,
+  dueAt: time.nullable(),
+  priority: prioritySchema,
+});
+type Place = z.infer<typeof placeSchema>;
+
+const ORDERS: Record<Sort, { by: RawBuilder<unknown>; after: (place: Place) => Condition }> = {
+  updated: {
+    by: sql`"updatedAt" desc, number desc`,
+    after: ({ updatedAt, number }) => sql`("updatedAt", number) < (${updatedAt}, ${number})`,
+  },
+  due: {
+    by: sql`${DUE}, number`,
+    after: ({ dueAt, number }) => sql`(${DUE}, number) > (${dueAt ?? 'infinity'}, ${number})`,
+  },
+  priority: {
+    by: sql`priority desc, "updatedAt" desc, number desc`,
+    after: ({ priority, updatedAt, number }) =>
+      sql`(priority, "updatedAt", number) < (${priority}, ${updatedAt}, ${number})`,
+  },
+};
+
+export interface Listing {
+  viewer: Viewer;
+  now: string;
+  query: Omit<TicketQuery, 'q'>;
+  also?: Condition[];
+  /** Find all the matches and then sort them, rather than read tickets in order until enough match. */
+  fewMatch?: boolean;
+  after?: Place;
+  limit: number;
+}
+
+/**
+ * The latest few from each place where a viewer sees tickets. Walking all resolved tickets
+ * instead would take long for someone whose groups hold few of them.
+ */
+function latestInSight(viewer: Viewer, where: Condition, limit: number): RawBuilder<unknown> {
+  const latest = (column: string, test: RawBuilder<unknown>): RawBuilder<unknown> => sql`(
+    select number, "updatedAt" from tickets where ${where} and ${sql.ref(column)} ${test}
+    order by ${sql.ref(column)} desc, ${ORDERS.updated.by} limit ${sql.lit(limit)})`;
+  // The subquery hides how many groups there are, so that one plan is kept for every viewer.
+  return sql`(
+    select found.* from unnest((select ${viewer.groupIds}::uuid[])) as own (id),
+      lateral ${latest('groupId', sql`= own.id`)} found
+    union ${latest('groupId', sql`is null`)}
+    union ${latest('assigneeId', sql`= ${viewer.id}`)}) tickets`;
+}
+
+/** The next tickets of a list. Their numbers are chosen first, mostly from an index alone. */
+export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
+  const { viewer, now, query, also = [], fewMatch, after, limit } = listing;
+  const { filter, sort = 'updated' } = query;
+  const order = ORDERS[sort];
+  const conditions = [...narrowedBy(query, viewer, now), ...also];
+  const isPlain = conditions.length === (filter ? 1 : 0);
+  const where = allOf(after ? [...conditions, order.after(after)] : conditions);
+  const source =
+    isPlain && filter === 'resolved' && sort === 'updated' && !isAdmin(viewer)
+      ? latestInSight(viewer, where, limit)
+      : sql`tickets where ${where} and ${visibleTo(viewer)}`;
+  const matches = fewMatch ? sql`(select * from ${source} offset 0) tickets` : source;
+  const statement = sql<Ticket>`
+    select ${TICKET_FIELDS} from tickets where number = any(array(
+      select number from ${matches} order by ${order.by} limit ${sql.lit(limit)}
+    )) order by ${order.by}`;
+  // The best plan for a search or a narrowed list depends on what is asked for.
+  return isPlain ? runPrepared(db, statement) : (await statement.execute(db)).rows;
+}
