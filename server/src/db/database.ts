@@ -26,9 +26,7 @@ types.setTypeParser(
   (text) => `${text.slice(0, 10)}T${text.slice(11, 19)}.${text.slice(20, -3).padEnd(3, '0')}Z`,
 );
 
-// The default page cost is a spinning disk's, and keeps the planner away from the search index.
-const SESSION_SETTINGS = `
-  set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off; set random_page_cost = 1.1`;
+const SESSION_SETTINGS = `set timezone = 'UTC'; set datestyle = 'ISO'; set jit = off`;
 
 const statementNames = new Map<string, string>();
 

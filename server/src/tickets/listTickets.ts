@@ -10,7 +10,7 @@ import {
 import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
 import { encodeCursor, pageStart } from '../http/cursor';
-import { holdsWords, IS_OPEN, likePattern, visibleTo } from './conditions';
+import { holdsWords, IS_OPEN, isIndexed, likePattern, visibleTo } from './conditions';
 import { findTickets, placeSchema, type Listing } from './findTickets';
 
 const SAMPLED_TICKETS = 1000;
@@ -43,7 +43,7 @@ async function search(db: Db, listing: Listing, typed: string): Promise<Ticket[]
   const others = await findTickets(db, {
     ...listing,
     also: [holdsWords(words), sql`number is distinct from ${number}`],
-    fewMatch: await seemsRare(db, words),
+    fewMatch: words.some(isIndexed) && (await seemsRare(db, words)),
   });
   return [...named, ...others];
 }

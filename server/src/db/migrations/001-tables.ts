@@ -191,8 +191,6 @@ const listIndexes = `
   create index tickets_customer on tickets ("customerId");
   create index tickets_search on tickets using gin ("searchText" gin_trgm_ops)
     with (gin_pending_list_limit = 256);
-  -- A finer sample lets the planner tell a rare word from a common one.
-  alter table tickets alter "searchText" set statistics 1000;
 
   create index tickets_open on tickets ("updatedAt", number) ${forFilters} where ${open};
   create index tickets_open_due on tickets (${due}, number) ${forFilters} where ${open};
