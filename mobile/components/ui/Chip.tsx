@@ -32,7 +32,9 @@ export function Chip({
   return (
     <Touchable
       role={role}
-      aria-label={count === undefined ? label : t('common.labelled', { label, value: count })}
+      aria-label={
+        count === undefined ? label : t('common.labelled', { label, value: String(count) })
+      }
       aria-checked={role === 'button' ? undefined : selected}
       {...props}
       style={styles.target}

@@ -7,14 +7,20 @@ import { radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
+import { useDiscardGuard } from './useDiscardGuard';
 
 interface Props {
   title: string;
+  subtitle?: string;
   onClose: () => void;
+  /** It has slid into view, so a field in it can take the focus. */
+  onOpened?: () => void;
   /** Stays in view below the title, such as a search box. The sheet then keeps one height. */
   pinned?: ReactNode;
   /** Pads and spaces the content, for anything but rows. */
   padded?: boolean;
+  /** It holds unsaved input, so closing it asks first. */
+  dirty?: boolean;
   children: ReactNode;
 }
 
@@ -22,16 +28,27 @@ const STEADY_HEIGHT = ['80%'];
 const SLIDE = { duration: 200 };
 
 /** Shown for as long as it is mounted. It grows with its content, and then scrolls. */
-export function Sheet({ title, onClose, pinned, padded, children }: Props): ReactNode {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  onOpened,
+  pinned,
+  padded,
+  dirty = false,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
+  const { close, question } = useDiscardGuard(dirty, onClose);
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={close}>
       <BottomSheet
-        enablePanDownToClose
+        enablePanDownToClose={!dirty}
         onClose={onClose}
+        onChange={(index) => index === 0 && onOpened?.()}
         enableDynamicSizing={!pinned}
         snapPoints={pinned ? STEADY_HEIGHT : undefined}
         topInset={insets.top + space.xl}
@@ -48,17 +65,23 @@ export function Sheet({ title, onClose, pinned, padded, children }: Props): Reac
           <View style={styles.header}>
             <View style={styles.grip} />
             <View style={styles.titleRow}>
-              <Text
-                role="heading"
-                aria-level={2}
-                variant="heading"
-                color="brand"
-                numberOfLines={2}
-                style={styles.title}
-              >
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={onClose} />
+              <View style={styles.title}>
+                <Text
+                  role="heading"
+                  aria-level={2}
+                  variant="heading"
+                  color="brand"
+                  numberOfLines={2}
+                >
+                  {title}
+                </Text>
+                {subtitle ? (
+                  <Text variant="caption" color="textMuted" numberOfLines={2}>
+                    {subtitle}
+                  </Text>
+                ) : null}
+              </View>
+              <IconButton icon="close" label={t('common.close')} onPress={close} />
             </View>
             {pinned && <View style={styles.pinned}>{pinned}</View>}
           </View>
@@ -67,6 +90,7 @@ export function Sheet({ title, onClose, pinned, padded, children }: Props): Reac
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
+      {question}
     </Overlay>
   );
 }

@@ -9,3 +9,8 @@ export { create } from './create';
 export { tickets } from './tickets';
 export { ticketList } from './ticketList';
 export { ticketDetail } from './ticketDetail';
+export { shell } from './shell';
+export { signIn } from './signIn';
+export { settings } from './settings';
+export { team } from './team';
+export { lists } from './lists';

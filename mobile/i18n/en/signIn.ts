@@ -1,0 +1,26 @@
+export const signIn = {
+  tagline: 'Your helpdesk, with or without a signal.',
+  title: 'Sign in',
+  intro: "Enter your work address and we'll send you a one-time code.",
+  email: 'E-mail address',
+  emailExample: 'you@company.com',
+  sendCode: 'Send code',
+  disabled: 'Account disabled.',
+  codeTitle: 'Check your e-mail',
+  codeIntro: 'We sent a six-digit code to {{email}}. It works for ten minutes.',
+  code: 'Six-digit code',
+  resend: 'Send a new code',
+  resent: 'A new code is on its way.',
+  changeEmail: 'Use another address',
+  setup: {
+    title: 'Set up your helpdesk',
+    intro:
+      "You're the first one here, so you'll be its admin. Invite your team afterwards, from Settings.",
+    name: 'Helpdesk name',
+    nameExample: 'Acme Support',
+    timeZone: 'Time zone',
+    timeZoneHint: 'Times in e-mails use this zone.',
+    searchZones: 'Search by city or country',
+    submit: 'Create helpdesk',
+  },
+} as const;

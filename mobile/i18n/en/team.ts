@@ -1,0 +1,37 @@
+export const team = {
+  title: 'Team',
+  active_one: '{{count}} active person',
+  active_other: '{{count}} active people',
+  search: 'Search the team',
+  you: '{{name}} (you)',
+  deactivatedHeading: 'Deactivated',
+  alone: "It's just you so far.",
+  aloneHint: 'Invite colleagues to share the tickets.',
+  invite: 'Invite someone',
+  email: 'E-mail address',
+  name: 'Name',
+  role: 'Role',
+  roleHint: {
+    agent: 'Works on the tickets of their groups.',
+    manager: "Also watches everyone's open and overdue work in their groups.",
+    admin: 'Sees every ticket, and manages the team and the lists.',
+  },
+  groups: 'Groups',
+  noGroups: 'There are no groups yet. Add them in Settings, under Lists.',
+  sendInvitation: 'Send invitation',
+  invited: 'Invitation sent to {{email}}.',
+  saved: 'Changes to {{name}} saved.',
+  deactivate: 'Deactivate',
+  deactivateTitle: 'Deactivate {{name}}?',
+  deactivateMessage_zero:
+    "They'll be signed out and can't sign in again until reactivated. They have no open tickets.",
+  deactivateMessage_one:
+    "They'll be signed out and can't sign in again until reactivated. Their {{count}} open ticket will be unassigned.",
+  deactivateMessage_other:
+    "They'll be signed out and can't sign in again until reactivated. Their {{count}} open tickets will be unassigned.",
+  deactivated: '{{name}} is deactivated.',
+  reactivate: 'Reactivate',
+  reactivateTitle: 'Reactivate {{name}}?',
+  reactivateMessage: "They'll be able to sign in again, with the role and groups that they had.",
+  reactivated: '{{name}} can sign in again.',
+} as const;
