@@ -9,12 +9,12 @@ export type FormerStatus = Pick<Ticket, 'id' | 'status'>;
 
 /** Clears the note's draft in the same write. Resolves to what an undo would restore. */
 export const resolveTickets =
-  (ticketIds: readonly string[], resolutionNote: string | undefined): AsyncThunk<FormerStatus[]> =>
+  (ticketIds: readonly string[], note: string): AsyncThunk<FormerStatus[]> =>
   async (dispatch, getState) => {
     const wereOpen = ticketIds.flatMap((id) => selectTicket(getState(), id) ?? []).filter(isOpen);
     // In a selection, those that are done already are left alone. If all are, the rules answer.
     const ids = wereOpen.length > 0 ? wereOpen.map(({ id }) => id) : ticketIds;
-    const payload = { status: 'resolved', resolutionNote } as const;
+    const payload = { status: 'resolved', resolutionNote: note.trim() || undefined } as const;
     const plan = (): Intent[] => ids.map((ticketId) => ({ kind: 'update', ticketId, payload }));
     await dispatch(enqueue(plan, resolutionDraftKey(ticketIds)));
     return wereOpen;

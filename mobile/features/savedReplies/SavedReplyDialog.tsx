@@ -12,9 +12,10 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { selectOnline } from '@/features/connection/connectionSlice';
 import { changeDirectory } from '@/features/directory/changeDirectory';
-import { useAttempt } from '@/hooks/useAttempt';
+import { useRequest } from '@/hooks/useRequest';
 import { useAppSelector } from '@/store/hooks';
 
 /** It has no id until it is saved. */
@@ -27,22 +28,20 @@ interface Props {
 
 export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const attempt = useAttempt();
+  const { send, busy, error } = useRequest();
   const online = useAppSelector(selectOnline);
-  const [busy, setBusy] = useState(false);
-  const [question, setQuestion] = useState<'discard' | 'delete'>();
+  const [deleting, setDeleting] = useState(false);
   const {
     control,
     handleSubmit,
     formState: { isDirty },
   } = useForm({ resolver: zodResolver(savedReplyInputSchema), defaultValues: { title, body } });
+  const guard = useDiscardGuard(isDirty, onClose);
   const url = id ? `/saved-replies/${id}` : '/saved-replies';
 
-  async function send(request: AxiosRequestConfig): Promise<void> {
-    setQuestion(undefined);
-    setBusy(true);
-    if (await attempt(changeDirectory({ url, ...request }))) onClose();
-    else setBusy(false);
+  async function change(request: AxiosRequestConfig): Promise<void> {
+    setDeleting(false);
+    if (await send(changeDirectory({ url, ...request }))) onClose();
   }
 
   return (
@@ -51,9 +50,10 @@ export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props)
       title={t(id ? 'savedReplies.edit' : 'savedReplies.add')}
       confirmLabel={t('common.save')}
       busy={busy}
-      onConfirm={handleSubmit((data) => send({ method: id ? 'PATCH' : 'POST', data }))}
-      onClose={isDirty ? () => setQuestion('discard') : onClose}
+      onConfirm={handleSubmit((data) => change({ method: id ? 'PATCH' : 'POST', data }))}
+      onClose={guard.close}
     >
+      {error && <Notice tone="danger" text={error} />}
       {!online && (
         <Notice tone="offline" icon="cloud-offline-outline" text={t('savedReplies.offline')} />
       )}
@@ -74,32 +74,21 @@ export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props)
           icon="trash-outline"
           label={t('savedReplies.delete')}
           disabled={busy}
-          onPress={() => setQuestion('delete')}
+          onPress={() => setDeleting(true)}
         />
       )}
-      {question === 'delete' && (
+      {deleting && (
         <Dialog
           danger
           icon="trash-outline"
           title={t('savedReplies.deleteTitle')}
           message={t('savedReplies.deleteMessage')}
           confirmLabel={t('common.delete')}
-          onConfirm={() => send({ method: 'DELETE' })}
-          onClose={() => setQuestion(undefined)}
+          onConfirm={() => change({ method: 'DELETE' })}
+          onClose={() => setDeleting(false)}
         />
       )}
-      {question === 'discard' && (
-        <Dialog
-          danger
-          icon="alert-outline"
-          title={t('common.unsaved.title')}
-          message={t('common.unsaved.message')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.unsaved.keep')}
-          onConfirm={onClose}
-          onClose={() => setQuestion(undefined)}
-        />
-      )}
+      {guard.question}
     </Dialog>
   );
 }

@@ -5,8 +5,7 @@ import { TextField } from '@/components/ui/TextField';
 import { editDraftKey } from '@/features/drafts/draft';
 import { useDraftText } from '@/features/drafts/useDraftText';
 import type { PendingAction } from '@/features/queue/pendingAction';
-import { failureText } from '@/hooks/useAttempt';
-import { useAppDispatch } from '@/store/hooks';
+import { useRequest } from '@/hooks/useRequest';
 import type { Rewording } from './actionText';
 import { resendEdited } from './correctAction';
 import { describeSetback } from './describeAction';
@@ -19,16 +18,13 @@ interface Props {
 
 export function RewordDialog({ action, rewording, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const dispatch = useAppDispatch();
+  const { send, busy, error } = useRequest();
   const draft = useDraftText(editDraftKey(action.id), action.about);
   // An emptied draft isn't kept, and the field must not spring back to the refused text.
   const [text, setText] = useState(draft.text ?? rewording.text);
-  const [error, setError] = useState<string>();
 
-  function send(): void {
-    dispatch(resendEdited(action.id, rewording.apply(text))).then(onClose, (failure) =>
-      setError(failureText(failure, t)),
-    );
+  async function resend(): Promise<void> {
+    if (await send(resendEdited(action.id, rewording.apply(text)))) onClose();
   }
 
   return (
@@ -37,7 +33,8 @@ export function RewordDialog({ action, rewording, onClose }: Props): ReactNode {
       title={t('unsent.edit.title')}
       message={describeSetback(action)}
       confirmLabel={t('unsent.edit.confirm')}
-      onConfirm={send}
+      busy={busy}
+      onConfirm={resend}
       onClose={onClose}
     >
       <TextField
@@ -46,7 +43,6 @@ export function RewordDialog({ action, rewording, onClose }: Props): ReactNode {
         error={draft.diskFull ? t('common.storageFull') : error}
         value={text}
         onChangeText={(typed) => {
-          setError(undefined);
           setText(typed);
           draft.setText(typed);
         }}
