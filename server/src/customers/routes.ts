@@ -8,9 +8,10 @@ import {
   parseCustomerSearch,
 } from '@rovedesk/core';
 import { CUSTOMER_COLUMNS } from '../db/columns';
+import { fitsPattern, holdsWord, indexPatterns } from '../db/textSearch';
 import { encodeCursor, pageStart } from '../http/cursor';
 import type { Routes } from '../http/routes';
-import { holdsWords, visibleTo } from '../tickets/conditions';
+import { allOf, visibleTo } from '../tickets/conditions';
 
 const lastEmailSchema = line(LIMITS.email);
 
@@ -24,10 +25,11 @@ export const customerRoutes: Routes = async (app, { db }) => {
       },
     },
     async ({ user, query }) => {
+      const words = parseCustomerSearch(query.q);
       const found = await db
         .selectFrom('customers')
         .select(CUSTOMER_COLUMNS)
-        .where(holdsWords(parseCustomerSearch(query.q)))
+        .where(allOf([...words.map(holdsWord), ...indexPatterns(words).map(fitsPattern)]))
         .where('email', '>', pageStart(lastEmailSchema, query.cursor) ?? '')
         // A customer whose tickets are all hidden would give away that they exist.
         .where(({ exists, selectFrom }) =>

@@ -55,20 +55,3 @@ export function narrowedBy(query: TicketQuery, viewer: Viewer, now: string): Con
   );
   return query.filter ? [inFilter(query.filter, viewer, now), ...narrowing] : narrowing;
 }
-
-export const likePattern = (word: string): string => `%${word.replace(/[\\%_]/g, '\\$&')}%`;
-
-/** The search index holds runs of three letters or digits, so it can't find anything shorter. */
-export const isIndexed = (word: string): boolean => /[\p{L}\p{N}]{3}/u.test(word);
-
-function holdsWord(word: string): Condition {
-  const unindexed: Condition = sql`strpos("searchText", ${word}) > 0`;
-  if (!isIndexed(word)) return unindexed;
-  // Most addresses end alike, so asking the index for the ending costs much and rules out little.
-  const stem = /^.+@[^.]+(?=\.)/.exec(word)?.[0];
-  return stem && isIndexed(stem)
-    ? sql`"searchText" like ${likePattern(stem)} and ${unindexed}`
-    : sql`"searchText" like ${likePattern(word)}`;
-}
-
-export const holdsWords = (words: readonly string[]): Condition => allOf(words.map(holdsWord));

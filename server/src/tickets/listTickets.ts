@@ -9,8 +9,9 @@ import {
 } from '@rovedesk/core';
 import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
+import { fitsPattern, holdsWord, indexPatterns } from '../db/textSearch';
 import { encodeCursor, pageStart } from '../http/cursor';
-import { holdsWords, IS_OPEN, isIndexed, likePattern, visibleTo } from './conditions';
+import { IS_OPEN, visibleTo } from './conditions';
 import { findTickets, placeSchema, type Listing } from './findTickets';
 
 const SAMPLED_TICKETS = 1000;
@@ -20,11 +21,11 @@ const FEW_MATCHES = 4000;
  * Judged from the latest tickets. The planner assumes that matches are spread evenly, and would read
  * the whole history for a word that was common only long ago.
  */
-async function seemsRare(db: Db, words: string[]): Promise<boolean> {
+async function seemRare(db: Db, patterns: string[]): Promise<boolean> {
   const [sample] = await runPrepared(
     db,
     sql<{ matches: number; total: number }>`
-      select count(*) filter (where "searchText" like all(${words.map(likePattern)})) as matches,
+      select count(*) filter (where "searchText" like all(${patterns})) as matches,
         (select "nextTicketNumber" from helpdesks) as total
       from (select "searchText" from tickets order by "updatedAt" desc
         limit ${sql.lit(SAMPLED_TICKETS)}) latest`,
@@ -40,11 +41,12 @@ async function search(db: Db, listing: Listing, typed: string): Promise<Ticket[]
   const named = isFirstPageOfNumber
     ? await findTickets(db, { ...listing, also: [sql`number = ${number}`] })
     : [];
-  const others = await findTickets(db, {
-    ...listing,
-    also: [holdsWords(words), sql`number is distinct from ${number}`],
-    fewMatch: words.some(isIndexed) && (await seemsRare(db, words)),
-  });
+
+  const patterns = indexPatterns(words);
+  const fewMatch = patterns.length > 0 && (await seemRare(db, patterns));
+  const also = [...words.map(holdsWord), ...(fewMatch ? patterns.map(fitsPattern) : [])];
+  if (number !== null) also.push(sql`number <> ${number}`);
+  const others = await findTickets(db, { ...listing, also, fewMatch });
   return [...named, ...others];
 }
 

@@ -184,6 +184,10 @@ const due = `coalesce("dueAt", 'infinity')`;
 const listIndexes = `
   create extension if not exists pg_trgm;
 
+  -- Lists are read from an index alone only where the table has been vacuumed since it changed.
+  alter table tickets set (
+    autovacuum_vacuum_scale_factor = 0.01, autovacuum_vacuum_insert_scale_factor = 0.01);
+
   create index tickets_latest on tickets ("updatedAt", number)
     include (status, "groupId", "assigneeId", "searchText");
   create index tickets_due on tickets (${due}, number);
