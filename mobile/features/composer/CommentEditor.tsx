@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { DraftPhotoTray } from '@/features/photos/DraftPhotoTray';
@@ -16,9 +17,9 @@ import { FollowUpButtons } from './FollowUpButtons';
 import { ModeToggle } from './ModeToggle';
 import { useCommentDraft } from './useCommentDraft';
 
-// Shares of the height that the keyboard leaves.
+// Shares of the height between the status bar and the keyboard.
 const MOST_FOR_EDITOR = 0.72;
-const MOST_FOR_TEXT = 0.22;
+const MOST_FOR_TEXT = 0.2;
 
 interface Props {
   ticket: Ticket;
@@ -31,7 +32,7 @@ export function CommentEditor({ ticket, isPrivate, onModeChange }: Props): React
   const { t } = useTranslation();
   const styles = useStyles();
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
-  const room = useWindowDimensions().height - keyboard;
+  const room = useWindowDimensions().height - useSafeAreaInsets().top - keyboard;
   const { text, setText, attachments, error, send } = useCommentDraft(ticket, isPrivate);
   const mode = isPrivate ? 'note' : 'reply';
   const writing = text !== '' || attachments.photos.length > 0;

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Text } from '@/components/ui/Text';
+import { selectActionsOf } from '@/features/queue/queueSlice';
 import { selectAllTickets } from '@/features/tickets/data/ticketSelectors';
 import { CompactTicketRow } from '@/features/tickets/parts/CompactTicketRow';
 import { useOpenTicket } from '@/navigation/openTicket';
@@ -13,9 +14,16 @@ import { radius, space, themedStyles } from '@/theme';
 
 const MOST_TICKETS = 5;
 
+/** A refused ticket that is back in the form is no duplicate of itself. */
+const isBeingCorrected = (state: RootState, id: string): boolean =>
+  selectActionsOf(state, id).some(
+    ({ kind, failure }) => kind === 'create' && failure?.cause === 'refused',
+  );
+
 const selectOpenTicketIds = (state: RootState, email: string): string[] =>
   selectAllTickets(state)
     .filter((ticket) => ticket.customer.email === email && isOpen(ticket))
+    .filter(({ id }) => !isBeingCorrected(state, id))
     .sort((a, b) => compareText(b.createdAt, a.createdAt))
     .map(({ id }) => id);
 

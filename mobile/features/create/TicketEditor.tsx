@@ -41,7 +41,9 @@ export function TicketEditor({ draftKey, initial, refused, save, ...band }: Prop
   });
   const { diskFull } = useFormDraft(form, draftKey, initial);
   const attachments = useDraftPhotos(draftKey);
-  const { scrollRef, contentRef, anchor, scrollToFirst } = useErrorScroll();
+  const { scrollRef, contentRef, onLayout, anchor, scrollToFirst } = useErrorScroll(
+    refused?.errors,
+  );
   const problem = diskFull ? t('common.storageFull') : refused?.message;
 
   async function submit(ticket: NewTicket): Promise<void> {
@@ -65,7 +67,7 @@ export function TicketEditor({ draftKey, initial, refused, save, ...band }: Prop
         />
       }
     >
-      <View ref={contentRef} style={styles.cards}>
+      <View ref={contentRef} onLayout={onLayout} style={styles.cards}>
         <RequestCard form={form} anchor={anchor}>
           {!refused && <PhotosField attachments={attachments} />}
           {refused && refused.photos.length > 0 && (

@@ -23,7 +23,9 @@ export function useDraftPhotos(draftKey: string): DraftPhotos {
   const attempt = useAttempt();
   const photos = useAppSelector((state) => selectDraft(state, draftKey).photos);
   const [picksInHand, setPicksInHand] = useState<readonly symbol[]>([]);
-  const [problems, setProblems] = useState<readonly PhotoProblem[]>([]);
+  const [problemsByDraft, setProblemsByDraft] = useState<Record<string, PhotoProblem[]>>({});
+  const problems = problemsByDraft[draftKey] ?? [];
+  const setProblems = (found: PhotoProblem[]): void => setProblemsByDraft({ [draftKey]: found });
   const dismissProblems = (): void => setProblems([]);
 
   async function pick(source: PhotoSource): Promise<void> {

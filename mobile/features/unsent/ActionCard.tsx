@@ -43,20 +43,20 @@ export function ActionCard({ action }: { action: PendingAction }): ReactNode {
       text={typedText(action)}
       onOpen={ticket && (() => openTicket(ticket.id))}
     >
-      <PhotoStrip photos={photosOf([action])} />
       <View style={untroubled ? styles.row : styles.stack}>
+        <PhotoStrip photos={photosOf([action])} />
         <View style={untroubled ? styles.beside : styles.above}>
           <ActionState action={action} />
         </View>
-        {!action.failure && <DiscardActionButton key={action.id} action={action} />}
+        {!action.failure && <DiscardActionButton action={action} />}
       </View>
     </WorkCard>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  beside: { flex: 1 },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  beside: { flexGrow: 1, flexBasis: 108 },
   stack: { alignItems: 'flex-start', gap: space.sm },
   above: { alignSelf: 'stretch' },
 });

@@ -24,7 +24,7 @@ export function DiscardDialog({
       danger
       icon="trash-outline"
       title={title ?? t('unsent.discard.title')}
-      message={[t('unsent.discard.message'), warning].filter(Boolean).join(' ')}
+      message={[t('unsent.discard.message'), warning].filter(Boolean).join('\n')}
       confirmLabel={t('common.discard')}
       cancelLabel={t('unsent.discard.keep')}
       onConfirm={() => {

@@ -45,7 +45,7 @@ export function DraftCard({ draftKey }: { draftKey: string }): ReactNode {
       {stranding && <Notice tone="warning" text={t(`unsent.stranded.${stranding}`)} />}
       <ButtonRow>
         <CopyButton text={text} />
-        <DiscardButton key={draftKey} discard={discardDraft(draftKey)} />
+        <DiscardButton discard={discardDraft(draftKey)} />
       </ButtonRow>
     </WorkCard>
   );

@@ -32,7 +32,7 @@ export function UnsentItem({ row }: { row: UnsentRow }): ReactNode {
           <Notice tone="warning" text={t('unsent.unreadable.reason')} />
           <ButtonRow>
             <CopyButton text={row.text} />
-            <DiscardButton key={row.key} discard={discardUnreadable(row.key)} />
+            <DiscardButton discard={discardUnreadable(row.key)} />
           </ButtonRow>
         </WorkCard>
       );

@@ -1,5 +1,4 @@
-import { canSee, MINUTE_MS, timeAfter } from '@rovedesk/core';
-import { selectNow } from '@/features/connection/connectionSlice';
+import { canSee } from '@rovedesk/core';
 import { rowOf } from '@/features/copy/table';
 import { selectMe } from '@/features/directory/selectors';
 import { parseDraftKey } from '@/features/drafts/draft';
@@ -39,13 +38,5 @@ export function selectAttentionCount(state: RootState): number {
     selectActions(state).filter(({ failure }) => failure).length +
     Object.keys(state.queue.unreadable).length +
     selectStrandedKeys(state).length
-  );
-}
-
-/** Something has waited longer than an ordinary save takes. */
-export function selectIsDelayed(state: RootState): boolean {
-  const aMinuteAgo = timeAfter(selectNow(state), -MINUTE_MS);
-  return selectActions(state).some(
-    (action) => action.attempts > 0 || action.createdAt < aMinuteAgo,
   );
 }

@@ -1,7 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
@@ -41,13 +40,11 @@ export function UnsentWorkScreen({ navigation }: StackProps<'UnsentWork'>): Reac
           hint={t('unsent.emptyHint')}
         />
       ) : (
-        <FlashList
+        // Rows hold open dialogs, so they must not be recycled.
+        <FlatList
           data={rows}
           renderItem={({ item }) => <UnsentItem row={item} />}
           keyExtractor={({ key }) => key}
-          getItemType={({ type }) => type}
-          // An action that fails moves to the top, where it must be seen.
-          maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.list}
         />

@@ -75,7 +75,7 @@ function LiveTicket({ ticketId, onClose }: Props): ReactNode {
       body="plain"
       title={ticketNumber(ticket)}
       actions={actions}
-      banner={!isPane && <SyncBanner />}
+      banner={!isPane && <SyncBanner aboveComposer />}
       footer={inSight ? <Composer ticket={ticket} /> : <SentAwayNotice ticket={ticket} />}
     >
       <Timeline ticket={ticket} editable={editable}>
