@@ -6,9 +6,12 @@ import { applyConventions } from './http/conventions';
 import { replyWithError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { Routes, Services } from './http/routes';
+import { listRoutes } from './lists/routes';
+import { savedReplyRoutes } from './savedReplies/routes';
 import { syncRoutes } from './sync/routes';
 import { ticketReadRoutes } from './tickets/readRoutes';
 import { ticketWriteRoutes } from './tickets/writeRoutes';
+import { userRoutes } from './users/routes';
 
 export interface ServerOptions extends Services {
   /** Fastify's own options, such as `logger` and `trustProxy`. */
@@ -24,6 +27,9 @@ const FEATURES: Routes[] = [
   ticketWriteRoutes,
   customerRoutes,
   syncRoutes,
+  userRoutes,
+  listRoutes,
+  savedReplyRoutes,
 ];
 
 /** The API, not yet listening. */

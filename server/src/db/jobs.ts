@@ -3,6 +3,7 @@ import type { Db } from './database';
 
 /** Every job that a write can enqueue, with its payload. */
 export interface JobPayloads {
+  mail_invitation: { userId: string };
   mail_reply: { commentId: string };
 }
 

@@ -20,6 +20,12 @@ export class ApiError extends Error {
 export const invalidField = (field: string, message: string): ApiError =>
   new ApiError({ status: 400, code: 'invalid', message, fields: { [field]: message } });
 
+export const duplicateField = (field: string, message: string): ApiError =>
+  new ApiError({ status: 409, code: 'duplicate', message, fields: { [field]: message } });
+
+export const forbidden = (message: string): ApiError =>
+  new ApiError({ status: 403, code: 'forbidden', message });
+
 export const notFound = (message: string): ApiError =>
   new ApiError({ status: 404, code: 'not_found', message });
 

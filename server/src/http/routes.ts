@@ -1,4 +1,4 @@
-import { idField } from '@rovedesk/core';
+import { idField, type Page } from '@rovedesk/core';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import * as z from 'zod';
 import type { Clock } from '../clock';
@@ -20,3 +20,8 @@ export type Routes = FastifyPluginAsyncZod<Services>;
 export const idParams = z.object({ id: idField });
 
 export const noContent = { 204: z.undefined().describe('Done') };
+
+export const adminOnly = { access: 'admin' } as const;
+
+/** A list that is short enough to send whole. */
+export const onlyPage = <Item>(items: Item[]): Page<Item> => ({ items, nextCursor: null });
