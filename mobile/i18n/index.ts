@@ -13,6 +13,7 @@ void i18next.use(initReactI18next).init({
   lng: 'en',
   resources: { en: { translation: { ...en } } },
   initAsync: false,
+  showSupportNotice: false,
   // React renders text as text.
   interpolation: { escapeValue: false },
 });

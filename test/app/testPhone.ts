@@ -50,6 +50,7 @@ export function createTestPhone(
       timers.clear();
       Object.assign(phone, launch());
       await phone.engine.ready;
+      await phone.settle();
     },
     async waitOutTimers() {
       const due = [...timers];

@@ -76,6 +76,9 @@ const slice = createSlice({
     actionRested(queue, { payload: id }: PayloadAction<string>) {
       queue.resting = queue.resting.filter((each) => each !== id);
     },
+    backoffsEnded(queue) {
+      queue.resting = [];
+    },
     uploadProgressed(queue, { payload }: PayloadAction<QueueState['upload']>) {
       queue.upload = payload;
     },
@@ -91,7 +94,7 @@ const slice = createSlice({
 });
 
 export const queueReducer = slice.reducer;
-export const { actionBackedOff, actionRested, uploadProgressed } = slice.actions;
+export const { actionBackedOff, actionRested, backoffsEnded, uploadProgressed } = slice.actions;
 
 /** Every unsent action, in order. */
 export const selectActions = createSelector(

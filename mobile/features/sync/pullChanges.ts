@@ -1,7 +1,7 @@
 import { LIMITS, MINUTE_MS, syncPageSchema, workloadSchema, type SyncPage } from '@rovedesk/core';
 import { resyncStarted, workloadReceived } from '@/features/copy/copySlice';
 import { callForCopy, takeIn } from '@/features/copy/takeIn';
-import { selectActions } from '@/features/queue/queueSlice';
+import { backoffsEnded, selectActions } from '@/features/queue/queueSlice';
 import { eraseSettled, sendWork } from '@/features/queue/sender';
 import { selectSignedIn } from '@/features/session/sessionSlice';
 import type { AsyncThunk } from '@/store/types';
@@ -68,6 +68,7 @@ export const syncNow =
 export const catchUp =
   (): AsyncThunk =>
   async (dispatch, _getState, { sync, flushCache }) => {
+    dispatch(backoffsEnded());
     await Promise.all([dispatch(sendWork()), sync.run()]);
     await flushCache();
   };
