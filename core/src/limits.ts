@@ -9,6 +9,7 @@ export const LIMITS = {
   search: 200,
   photos: 5,
   photoBytes: 10_485_760,
+  photoSide: 2_048,
   groupsPerUser: 200,
   pageSize: 50,
   savedTickets: 5_000,

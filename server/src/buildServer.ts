@@ -1,4 +1,5 @@
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { attachmentRoutes } from './attachments/routes';
 import { requireSignIn } from './auth/requireSignIn';
 import { authRoutes } from './auth/routes';
 import { customerRoutes } from './customers/routes';
@@ -25,6 +26,7 @@ const FEATURES: Routes[] = [
   authRoutes,
   ticketReadRoutes,
   ticketWriteRoutes,
+  attachmentRoutes,
   customerRoutes,
   syncRoutes,
   userRoutes,

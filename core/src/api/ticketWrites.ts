@@ -15,10 +15,12 @@ import {
 
 const subjectField = line(LIMITS.subject).min(1, 'Enter a subject.');
 
+export const TOO_MANY_PHOTOS = `You can attach up to ${LIMITS.photos} photos.`;
+
 /** Photos that will be uploaded after their text. */
 const attachmentIdsField = z
   .array(idField)
-  .max(LIMITS.photos, `You can attach up to ${LIMITS.photos} photos.`)
+  .max(LIMITS.photos, TOO_MANY_PHOTOS)
   .overwrite((ids) => [...new Set(ids)])
   .optional();
 

@@ -1,7 +1,9 @@
+import { LIMITS } from '@rovedesk/core';
+
 export type PhotoSource = 'camera' | 'library';
 
 /** The longer side of a photo that the app keeps and uploads, in pixels. */
-export const MAX_PHOTO_SIDE = 2_048;
+export const MAX_PHOTO_SIDE = LIMITS.photoSide;
 export const JPEG_QUALITY = 0.8;
 
 export interface Jpeg {

@@ -32,6 +32,12 @@ export const notFound = (message: string): ApiError =>
 export const conflict = (code: string, message: string): ApiError =>
   new ApiError({ status: 409, code, message });
 
+export const tooLarge = (message: string): ApiError =>
+  new ApiError({ status: 413, code: 'too_large', message });
+
+export const unsupportedType = (message: string): ApiError =>
+  new ApiError({ status: 415, code: 'unsupported_type', message });
+
 const MAX_FIELDS_NAMED = 20;
 
 function problemsIn(issue: FastifySchemaValidationError, part: string): [string, string][] {
