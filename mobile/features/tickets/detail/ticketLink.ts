@@ -4,5 +4,5 @@ import { createURL } from 'expo-linking';
 export function ticketLink(apiUrl: string, ticketId: string): string {
   const path = `/app/tickets/${ticketId}`;
   // The web app has no address for a server that is its own origin.
-  return apiUrl ? apiUrl.replace(/\/$/, '') + path : createURL(path);
+  return apiUrl ? apiUrl + path : createURL(path);
 }

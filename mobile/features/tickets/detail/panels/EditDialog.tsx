@@ -1,8 +1,9 @@
 import type { Ticket, TicketChanges } from '@rovedesk/core';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Dialog, type DialogProps } from '@/components/ui/Dialog';
+import { useDiscardGuard } from '@/components/ui/useDiscardGuard';
 import { useAttempt } from '@/hooks/useAttempt';
 import { updateTicket } from '../../data/ticketActions';
 
@@ -30,8 +31,8 @@ export function EditDialog<Values extends FieldValues, Parsed>({
 }: Props<Values, Parsed>): ReactNode {
   const { t } = useTranslation();
   const attempt = useAttempt();
-  const [leaving, setLeaving] = useState(false);
   const { isDirty, isSubmitting } = form.formState;
+  const guard = useDiscardGuard(isDirty, onClose);
   const save = form.handleSubmit(async (values) => {
     if (!isDirty || (await attempt(updateTicket(ticket.id, toChanges(values))))) onClose();
   });
@@ -42,21 +43,10 @@ export function EditDialog<Values extends FieldValues, Parsed>({
       confirmLabel={confirmLabel ?? t('common.save')}
       busy={isSubmitting}
       onConfirm={save}
-      onClose={isDirty ? () => setLeaving(true) : onClose}
+      onClose={guard.close}
     >
       {children}
-      {leaving && (
-        <Dialog
-          danger
-          icon="trash-outline"
-          title={t('common.unsaved.title')}
-          message={t('common.unsaved.message')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.unsaved.keep')}
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
+      {guard.question}
     </Dialog>
   );
 }

@@ -17,8 +17,8 @@ export interface Fact {
 
 interface Props extends Fact {
   placeholder?: string;
-  /** Follows the label. */
-  aside?: string;
+  /** The value as counted from now. */
+  relative?: string;
   footnote?: string;
   alarming?: boolean;
   /** Drawn in place of the value's text. */
@@ -29,7 +29,7 @@ export function FactTile({
   label,
   value,
   placeholder = t('common.none'),
-  aside,
+  relative,
   footnote,
   alarming,
   onPress,
@@ -40,7 +40,7 @@ export function FactTile({
   const text = value ?? placeholder;
   const quiet = alarming ? 'danger' : 'textMuted';
   const tile = {
-    'aria-label': [label, text, aside, footnote].filter(Boolean).join(', '),
+    'aria-label': [label, text, relative, footnote].filter(Boolean).join(', '),
     style: [
       styles.tile,
       alarming && styles.alarming,
@@ -50,7 +50,7 @@ export function FactTile({
       <>
         <View style={styles.line}>
           <Text variant="caption" color={quiet} style={styles.words}>
-            {aside ? `${label} · ${aside}` : label}
+            {label}
           </Text>
           {onPress && <Icon name="chevron-down" size={14} color={quiet} />}
         </View>
@@ -67,6 +67,11 @@ export function FactTile({
             </Text>
           )}
         </View>
+        {relative && (
+          <Text variant="caption" strong={alarming} color={quiet}>
+            {relative}
+          </Text>
+        )}
         {footnote && (
           <Text variant="caption" color="textMuted">
             {footnote}

@@ -44,7 +44,7 @@ export function Facts({ ticket, editable, onOpen }: SummaryProps): ReactNode {
       <FactTile
         {...fact('dueAt')}
         value={dueAt && formatDateTime(dueAt, now)}
-        aside={dueAt && isOpen(ticket) ? formatTimeLeft(dueAt, now) : undefined}
+        relative={dueAt && isOpen(ticket) ? formatTimeLeft(dueAt, now) : undefined}
         footnote={dueAtHelpdesk}
         alarming={isOverdue(ticket, now)}
       />

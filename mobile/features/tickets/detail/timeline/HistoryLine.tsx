@@ -28,6 +28,10 @@ const ICONS: Record<FieldChange['field'], IconName> = {
   customerPhone: 'call-outline',
 };
 
+// Keeps the digits of a time from being drawn into a right-to-left name before it.
+const LEFT_TO_RIGHT = '\u200e';
+const NO_BREAK = '\u00a0';
+
 interface LineProps {
   icon: IconName;
   text: string;
@@ -41,14 +45,12 @@ function Line({ icon, text, time, children }: LineProps): ReactNode {
     <View style={styles.line}>
       <Icon name={icon} size={16} />
       <View style={styles.body}>
-        <View style={styles.words}>
-          <Text variant="caption" color="textSecondary" numberOfLines={6} style={styles.text}>
+        <Text variant="caption" color="textMuted" style={styles.text}>
+          <Text variant="caption" color="textSecondary">
             {text}
           </Text>
-          <Text variant="caption" color="textMuted">
-            {formatDateTime(time, now)}
-          </Text>
-        </View>
+          {`${LEFT_TO_RIGHT} · ${formatDateTime(time, now).replaceAll(' ', NO_BREAK)}`}
+        </Text>
         {children}
       </View>
     </View>
@@ -110,12 +112,6 @@ export function ActionLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingVertical: 6 },
   body: { flex: 1, gap: space.xs },
-  words: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.sm,
-  },
   // A sentence that starts with a right-to-left name would otherwise run from the right.
-  text: { flexShrink: 1, writingDirection: 'ltr' },
+  text: { writingDirection: 'ltr' },
 });
