@@ -8,6 +8,8 @@ import { replyWithError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { Routes, Services } from './http/routes';
 import { listRoutes } from './lists/routes';
+import { notificationRoutes } from './notifications/routes';
+import { acceptWebSockets, pushRoutes } from './push/routes';
 import { savedReplyRoutes } from './savedReplies/routes';
 import { syncRoutes } from './sync/routes';
 import { ticketReadRoutes } from './tickets/readRoutes';
@@ -29,6 +31,8 @@ const FEATURES: Routes[] = [
   attachmentRoutes,
   customerRoutes,
   syncRoutes,
+  notificationRoutes,
+  pushRoutes,
   userRoutes,
   listRoutes,
   savedReplyRoutes,
@@ -38,6 +42,7 @@ const FEATURES: Routes[] = [
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { fastify, extend, ...services } = options;
   const app = Fastify({ ...fastify, frameworkErrors: replyWithError });
+  await acceptWebSockets(app);
   await extend?.(app);
   await applyConventions(app);
   requireSignIn(app, services);

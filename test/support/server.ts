@@ -54,6 +54,7 @@ export async function createTestServer(options: Partial<Omit<ServerOptions, 'db'
     pushSender: options.pushSender ?? {
       send: async (notifications) => void pushes.push(...notifications),
       disconnect: async () => {},
+      listen: async () => async () => {},
     },
   };
   const app = await buildServer({ ...options, ...services });
