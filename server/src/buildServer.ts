@@ -8,6 +8,7 @@ import { replyWithError } from './http/errors';
 import { healthRoutes } from './http/health';
 import type { Routes, Services } from './http/routes';
 import { listRoutes } from './lists/routes';
+import { mailRoutes } from './mail/routes';
 import { notificationRoutes } from './notifications/routes';
 import { acceptWebSockets, pushRoutes } from './push/routes';
 import { savedReplyRoutes } from './savedReplies/routes';
@@ -31,6 +32,7 @@ const FEATURES: Routes[] = [
   attachmentRoutes,
   customerRoutes,
   syncRoutes,
+  mailRoutes,
   notificationRoutes,
   pushRoutes,
   userRoutes,

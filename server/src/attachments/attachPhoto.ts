@@ -9,6 +9,7 @@ import {
   type User,
 } from '@rovedesk/core';
 import type { Db } from '../db/database';
+import { enqueueJob } from '../db/jobs';
 import { ApiError, conflict, forbidden, invalidField } from '../http/errors';
 import type { Services } from '../http/routes';
 import type { Idempotency } from '../tickets/idempotency';
@@ -71,6 +72,9 @@ async function storePhoto(trx: Db, ticket: Ticket, photo: Placement & Photo): Pr
     .insertInto('attachments')
     .values({ ...photo, createdAt: ticket.updatedAt, revision: ticket.revision })
     .execute();
+  // A reply's mail may be waiting for this photo. The job passes over a private note's.
+  const { commentId } = photo;
+  if (commentId) await enqueueJob(trx, { name: 'mail_reply', payload: { commentId } });
 }
 
 async function replyFor(db: Db, { entryId, ticket, replayed }: Written): Promise<AttachmentReply> {

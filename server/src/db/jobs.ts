@@ -3,15 +3,15 @@ import type { Db } from './database';
 
 /** Every job that a write can enqueue, with its payload. */
 export interface JobPayloads {
+  mail_alerts: { userId: string; notificationIds: string[] };
   mail_invitation: { userId: string };
   mail_reply: { commentId: string };
 }
 
-export interface JobOptions {
-  runAt?: string;
+interface JobOptions {
+  delayMs?: number;
   /** A waiting job with the same key is replaced. */
   key?: string;
-  maxAttempts?: number;
 }
 
 export type Job = {
@@ -19,9 +19,9 @@ export type Job = {
 }[keyof JobPayloads];
 
 /** The call that enqueues a job, for a statement that also writes its cause. */
-export function addJobCall({ name, payload, runAt, key, maxAttempts }: Job): RawBuilder<unknown> {
+export function addJobCall({ name, payload, delayMs = 0, key }: Job): RawBuilder<unknown> {
   return sql`graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-    run_at => ${runAt ?? null}, job_key => ${key ?? null}, max_attempts => ${maxAttempts ?? null})`;
+    run_at => now() + make_interval(secs => ${delayMs / 1000}), job_key => ${key ?? null})`;
 }
 
 /** Given a transaction, the job exists only if that transaction commits. */

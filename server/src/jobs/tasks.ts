@@ -1,0 +1,41 @@
+import { Logger, type RunnerOptions, type Task as WorkerTask } from 'graphile-worker';
+import type { JobPayloads } from '../db/jobs';
+import { deliverReply } from '../mail/deliverReply';
+import { MailRefused } from '../mail/mailer';
+import { sendInvitation } from '../mail/sendInvitation';
+import { sendMissedAlerts } from '../notifications/missedAlerts';
+import { markAsRunning } from './abandonedJobs';
+import type { JobContext, Task } from './context';
+
+/** How graphile-worker runs our jobs, on any pool. */
+export function workerOptions(context: JobContext): RunnerOptions {
+  const { db, log } = context;
+
+  function inTransaction<Name extends keyof JobPayloads>(task: Task<Name>): WorkerTask {
+    return async (payload, { job }) => {
+      try {
+        await db.transaction().execute(async (trx) => {
+          await markAsRunning(trx, job.id);
+          await task({ ...context, db: trx }, payload as JobPayloads[Name], job.attempts);
+        });
+      } catch (error) {
+        if (!(error instanceof MailRefused)) throw error;
+        log.warn({ job: job.task_identifier, reason: error.message }, 'Mail refused');
+      }
+    };
+  }
+
+  return {
+    taskList: {
+      mail_alerts: inTransaction<'mail_alerts'>(sendMissedAlerts),
+      mail_invitation: inTransaction<'mail_invitation'>(sendInvitation),
+      mail_reply: inTransaction<'mail_reply'>(deliverReply),
+    } satisfies Record<keyof JobPayloads, WorkerTask>,
+    noHandleSignals: true,
+    // Only batched results are saved again after a lost connection. Otherwise it ends the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    logger: new Logger(() => (level: string, message) => {
+      if (level === 'error' || level === 'warning') log.warn(message);
+    }),
+  };
+}
