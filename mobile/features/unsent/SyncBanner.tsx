@@ -26,6 +26,7 @@ export function SyncBanner({ aboveComposer }: { aboveComposer?: boolean }): Reac
   return (
     <Touchable
       role="button"
+      aria-label={[notice.text, notice.detail].filter(Boolean).join(', ')}
       accessibilityHint={t('unsent.banner.hint')}
       onPress={() => navigation.navigate('UnsentWork')}
       style={styles.banner}
