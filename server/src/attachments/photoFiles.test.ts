@@ -70,7 +70,7 @@ test('a small file that claims too many pixels is refused', async () => {
   file.writeUInt16BE(30_000, frameHeader + 5);
   file.writeUInt16BE(30_000, frameHeader + 7);
   const { status, body } = await send(file);
-  expect([status, body.message]).toEqual([413, 'A photo can be up to 52 megapixels.']);
+  expect([status, body.message]).toEqual([413, 'This photo has more than 52 megapixels.']);
 });
 
 test.each(['png', 'webp', 'gif'])(

@@ -1,4 +1,5 @@
-import { readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { buffer } from 'node:stream/consumers';
 import { LIMITS, type Attachment } from '@rovedesk/core';
 import sharp, { type ResizeOptions } from 'sharp';
 import { ApiError, tooLarge, unsupportedType } from '../http/errors';
@@ -8,7 +9,8 @@ export interface Photo extends Pick<Attachment, 'mimeType' | 'sizeBytes' | 'widt
   thumbnail: Buffer;
 }
 
-const MAX_MEGAPIXELS = 52;
+// A progressive picture or a GIF is decoded whole, and the others a strip at a time.
+const MAX_MEGAPIXELS = { whole: 25, inStrips: 52 };
 const THUMBNAIL_SIDE = 400;
 const NOT_A_PHOTO = "This file isn't a JPEG, PNG, WebP or GIF picture, or it is damaged.";
 
@@ -25,12 +27,12 @@ const within = (side: number): ResizeOptions => ({
   withoutEnlargement: true,
 });
 
-async function reencode(original: Buffer): Promise<Photo> {
-  const image = sharp(original, { autoOrient: true, failOn: 'error', limitInputPixels: false });
-  const { width, height } = await image.metadata();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw tooLarge(`A photo can be up to ${MAX_MEGAPIXELS} megapixels.`);
-  }
+async function reencode(path: string): Promise<Photo> {
+  const image = sharp(path, { autoOrient: true, failOn: 'error', limitInputPixels: false });
+  const { width, height, format, isProgressive } = await image.metadata();
+  const limit = MAX_MEGAPIXELS[isProgressive || format === 'gif' ? 'whole' : 'inStrips'];
+  if (width * height > limit * 1e6) throw tooLarge(`This photo has more than ${limit} megapixels.`);
+
   const { data: bytes, info } = await image
     .resize(within(LIMITS.photoSide))
     .flatten({ background: 'white' })
@@ -47,9 +49,9 @@ async function reencode(original: Buffer): Promise<Photo> {
 }
 
 async function prepare(path: string): Promise<Photo> {
-  const original = await readFile(path);
-  if (!PHOTO_SIGNATURE.test(original.toString('latin1', 0, 12))) throw unsupportedType(NOT_A_PHOTO);
-  return reencode(original).catch((error: unknown) => {
+  const start = await buffer(createReadStream(path, { end: 11 }));
+  if (!PHOTO_SIGNATURE.test(start.toString('latin1'))) throw unsupportedType(NOT_A_PHOTO);
+  return reencode(path).catch((error: unknown) => {
     throw error instanceof ApiError ? error : unsupportedType(NOT_A_PHOTO);
   });
 }
