@@ -16,7 +16,12 @@ export const listEntrySchema = z.object({
 });
 export type ListEntry = z.infer<typeof listEntrySchema>;
 
-export const listEntryInputSchema = z.object({ name: line(LIMITS.name).min(1, 'Enter a name.') });
+export const listEntryInputSchema = z.object({
+  // Names that look the same must be the same text, for a duplicate to be noticed.
+  name: line(LIMITS.name)
+    .overwrite((name) => name.normalize().replace(/\s+/g, ' '))
+    .min(1, 'Enter a name.'),
+});
 
 export const savedReplySchema = z.object({
   id,
