@@ -87,3 +87,7 @@ export async function openMailbox(port = 0): Promise<Mailbox> {
     close: () => new Promise((resolve) => smtp.close(() => resolve())),
   };
 }
+
+export function signInCodeIn({ subject, text }: ReceivedMail): string | undefined {
+  return /sign-in code/i.test(subject) ? /\b\d{6}\b/.exec(text)?.[0] : undefined;
+}

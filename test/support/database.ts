@@ -2,27 +2,15 @@ import { createHash, randomBytes } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { openDatabase } from '@rovedesk/server/db/database';
 import { migrate } from '@rovedesk/server/db/migrate';
-import pg from 'pg';
+import type pg from 'pg';
+import { databaseUrl, onServer } from '../../dev/database';
 
-const SERVER_URL = process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432';
 const MIGRATIONS = new URL('../../server/src/db/migrations/', import.meta.url);
 
 export interface TestDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;
-}
-
-function urlOf(name: string) {
-  const url = new URL(SERVER_URL);
-  url.pathname = name;
-  return url.href;
-}
-
-async function onServer(work: (client: pg.Client) => Promise<unknown>) {
-  const client = new pg.Client(SERVER_URL);
-  await client.connect();
-  await work(client).finally(() => client.end());
 }
 
 /** Named for the migrations' text, so that runs on different code never share a template. */
@@ -49,7 +37,7 @@ async function cloneDatabase(template: string): Promise<TestDatabase> {
   await onServer((client) => client.query(`create database ${name} template ${template}`));
   const drop = () =>
     onServer((client) => client.query(`drop database if exists ${name} with (force)`));
-  return { name, url: urlOf(name), drop };
+  return { name, url: databaseUrl(name), drop };
 }
 
 /** A throwaway database with no tables. */

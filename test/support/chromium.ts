@@ -1,0 +1,18 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Playwright's launch options for the machine's own Chromium, kept from calling home. */
+export function chromiumOptions() {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    (process.env.PATH ?? '')
+      .split(delimiter)
+      .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+      .find((path) => existsSync(path));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  const off = ['background-networking', 'component-update', 'sync', 'quic'];
+  return { executablePath, args: [...off.map((name) => `--disable-${name}`), '--no-first-run'] };
+}
