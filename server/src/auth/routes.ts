@@ -1,4 +1,3 @@
-import rateLimit from '@fastify/rate-limit';
 import {
   codeRequestSchema,
   profileChangesSchema,
@@ -11,16 +10,12 @@ import { USER_COLUMNS } from '../db/columns';
 import { noContent, type Routes } from '../http/routes';
 import { sendCode, setUp, signIn } from './signIn';
 
-// The limits in codes.ts guard one address. This one slows a client that tries many.
-const signInConfig = { access: 'public', rateLimit: { max: 600, timeWindow: '1 minute' } } as const;
-
 export const authRoutes: Routes = async (app, services) => {
   const { db, pushSender } = services;
-  await app.register(rateLimit, { global: false });
 
   app.post(
     '/auth/code',
-    { config: signInConfig, schema: { body: codeRequestSchema, response: noContent } },
+    { config: { access: 'public' }, schema: { body: codeRequestSchema, response: noContent } },
     async (request, reply) => {
       await sendCode(services, request.body.email);
       return reply.status(204).send();
@@ -30,7 +25,7 @@ export const authRoutes: Routes = async (app, services) => {
   app.post(
     '/auth/verify',
     {
-      config: signInConfig,
+      config: { access: 'public' },
       schema: { body: verificationSchema, response: { 200: sessionSchema } },
     },
     (request) => signIn(services, request.body),

@@ -66,7 +66,7 @@ function latestInSight(viewer: Viewer, where: Condition, limit: number): RawBuil
     union ${latest('assigneeId', sql`= ${viewer.id}`)}) tickets`;
 }
 
-/** The next tickets of a list. Their numbers are chosen first, mostly from an index alone. */
+/** The next tickets of a list. */
 export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
   const { viewer, now, query, also = [], fewMatch, after, limit } = listing;
   const { filter, sort = 'updated' } = query;
@@ -79,10 +79,13 @@ export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
       ? latestInSight(viewer, where, limit)
       : sql`tickets where ${where} and ${visibleTo(viewer)}`;
   const matches = fewMatch ? sql`(select * from ${source} offset 0) tickets` : source;
-  const statement = sql<Ticket>`
-    select ${TICKET_FIELDS} from tickets where number = any(array(
-      select number from ${matches} order by ${order.by} limit ${sql.lit(limit)}
-    )) order by ${order.by}`;
+  const top = sql`order by ${order.by} limit ${sql.lit(limit)}`;
+  // Most lists skip many tickets, so their numbers are chosen first, from an index alone.
+  const chosen =
+    isPlain && filter === 'my_open'
+      ? matches
+      : sql`tickets where number = any(array(select number from ${matches} ${top}))`;
+  const statement = sql<Ticket>`select ${TICKET_FIELDS} from ${chosen} ${top}`;
   // The best plan for a search or a narrowed list depends on what is asked for.
   return isPlain ? runPrepared(db, statement) : (await statement.execute(db)).rows;
 }

@@ -13,6 +13,9 @@ import { countOpenTickets, listTicketPage } from './listTickets';
 import { assertVisible } from './readTicket';
 import { findDetail } from './timeline';
 
+// A page takes less time to compress in one go than to pass through a stream.
+const QUICK_GZIP = { syncThreshold: 128 * 1024, zlibOptions: { level: constants.Z_BEST_SPEED } };
+
 export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
   // These replies select their columns by the schemas, so checking each row again only costs time.
   app.setSerializerCompiler(() => JSON.stringify);
@@ -20,7 +23,7 @@ export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
   app.get(
     '/tickets',
     {
-      compress: { zlibOptions: { level: constants.Z_BEST_SPEED } },
+      compress: QUICK_GZIP,
       schema: { querystring: ticketPageQuerySchema, response: { 200: ticketPageSchema } },
     },
     ({ user, query }) => {
