@@ -121,6 +121,22 @@ test('a ticket that is being assigned during the deactivation is unassigned too'
   expect(await detailOf(ticket)).toMatchObject({ revision: 3, assigneeId: null });
 });
 
+test('a deactivation that loses a deadlock is tried again', async () => {
+  const bob = await team.addUser();
+  const ticket = await createTicket(client, { assigneeId: bob.id });
+  await sql`
+    create sequence tries;
+    create function lose_once() returns trigger language plpgsql as $$ begin
+      if nextval('tries') = 1 then raise deadlock_detected; end if;
+      return new;
+    end $$;
+    create trigger lose_once before update on tickets for each row execute function lose_once();
+  `.execute(server.db);
+
+  expect((await change(bob, { active: false })).status).toBe(200);
+  expect(await detailOf(ticket)).toMatchObject({ revision: 2, assigneeId: null });
+});
+
 test('a deactivation that fails halfway changes nothing', async () => {
   const bob = await team.addUser();
   const ticket = await createTicket(client, { assigneeId: bob.id });
