@@ -38,11 +38,12 @@ export const clearable = (
 
 /** The bare address in whatever was typed or pasted, such as `Ann <Ann@Example.com>`. */
 export function normaliseEmail(typed: string): string {
-  const text = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  const text = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
   return (/<([^<>]*)>/.exec(text)?.[1] ?? text)
     .trim()
-    .replace(/^mailto:\s*([^?]*).*$/i, '$1')
+    .replace(/^mailto:\s*([^?]*)[\s\S]*/i, '$1')
     .replace(/[,;]$/, '')
+    .trimEnd()
     .toLowerCase();
 }
 
