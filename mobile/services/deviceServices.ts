@@ -6,6 +6,8 @@ import { clock } from './clock';
 import { watchNetwork } from './network';
 import { systemPhotoPicker } from './photoPicker/systemPhotoPicker';
 import { photoStore } from './photoStore';
+import { createSocketPush } from './push/socketPush';
+import { systemAlerts } from './push/systemAlerts';
 import type { Connectivity, Services } from './Services';
 import { storage } from './storage';
 import { createTabs } from './tabs';
@@ -21,8 +23,8 @@ const onForegroundChange: Connectivity['onForegroundChange'] = (handler) => {
 /** An empty address is the web app's own origin. */
 export function createDeviceServices(
   apiUrl: string = Constants.expoConfig?.extra?.apiUrl ?? '',
-): Omit<Services, 'push'> {
-  return {
+): Services {
+  const device = {
     apiUrl,
     // Only the XHR adapter uploads a file from its address.
     http: axios.create({ adapter: 'xhr' }),
@@ -35,4 +37,5 @@ export function createDeviceServices(
     tabs: createTabs(),
     newId: randomUUID,
   };
+  return { ...device, push: createSocketPush(systemAlerts, device) };
 }

@@ -14,3 +14,4 @@ export { signIn } from './signIn';
 export { settings } from './settings';
 export { team } from './team';
 export { lists } from './lists';
+export { notifications } from './notifications';
