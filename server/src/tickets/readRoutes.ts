@@ -7,7 +7,7 @@ import {
   ticketPageSchema,
   workloadSchema,
 } from '@rovedesk/core';
-import { ApiError } from '../http/errors';
+import { forbidden } from '../http/errors';
 import { idParams, type Routes } from '../http/routes';
 import { countOpenTickets, listTicketPage } from './listTickets';
 import { assertVisible } from './readTicket';
@@ -28,8 +28,7 @@ export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
     },
     ({ user, query }) => {
       if (query.filter && !filtersFor(user).includes(query.filter)) {
-        const message = 'Only managers and admins can list all open tickets.';
-        throw new ApiError({ status: 403, code: 'forbidden', message });
+        throw forbidden('Only managers and admins can list all open tickets.');
       }
       return listTicketPage(db, user, query, clock.now());
     },

@@ -10,6 +10,8 @@ export function loggerAt(level: string): FastifyServerOptions['logger'] {
         url: request.routeOptions.url,
         remoteAddress: request.ip,
       }),
+      // An error's other properties can quote a row or an upload.
+      err: ({ name, code, message, stack = '' }) => ({ type: name, code, message, stack }),
     },
   };
 }
