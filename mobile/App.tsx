@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { ToastHost } from '@/components/ui/Toast';
+import { AlertListener } from '@/features/notifications/AlertListener';
 import { PhotoRecovery } from '@/features/photos/PhotoRecovery';
 import { SetbackToast } from '@/features/unsent/SetbackToast';
 import { Navigator } from '@/navigation/Navigator';
@@ -52,6 +53,7 @@ function ThemedApp(): ReactNode {
           <>
             <SetbackToast />
             <PhotoRecovery />
+            <AlertListener />
           </>
         )}
       </CrashBoundary>

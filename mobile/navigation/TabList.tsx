@@ -5,6 +5,8 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { selectUnreadCount } from '@/features/notifications/notificationsSlice';
+import { useAppSelector } from '@/store/hooks';
 import { radius, size, space, themedStyles } from '@/theme';
 import type { TabName } from './routes';
 
@@ -26,7 +28,7 @@ interface Props {
 export function TabList({ current, onSelect, atSide }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const unread: number = 0;
+  const unread = useAppSelector(selectUnreadCount);
   return (
     <View role="tablist" style={atSide ? styles.column : styles.row}>
       {TABS.map(({ name, icon }) => {

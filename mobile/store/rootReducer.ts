@@ -5,6 +5,11 @@ import type { CopyState } from '@/features/copy/copyState';
 import { createCopyStorage } from '@/features/copy/copyStorage';
 import { draftsReducer, type DraftsState } from '@/features/drafts/draftsSlice';
 import {
+  notificationsReducer,
+  savedNotificationsSchema,
+  type NotificationsState,
+} from '@/features/notifications/notificationsSlice';
+import {
   preferencesReducer,
   preferencesSchema,
   type Preferences,
@@ -20,6 +25,7 @@ export interface RootState {
   copy: CopyState;
   queue: QueueState;
   drafts: DraftsState;
+  notifications: NotificationsState;
   preferences: Preferences;
 }
 
@@ -31,6 +37,11 @@ export function createRootReducer(services: Services): Reducer<RootState> {
     copy: cached('copy', copyReducer, createCopyStorage(services)),
     queue: queueReducer,
     drafts: draftsReducer,
+    notifications: cached(
+      'notifications',
+      notificationsReducer,
+      rowStorage(storage, savedNotificationsSchema),
+    ),
     preferences: cached('preferences', preferencesReducer, rowStorage(storage, preferencesSchema)),
   });
 }

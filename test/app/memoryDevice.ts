@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import axios, { type AxiosAdapter } from 'axios';
 import { clock } from '@/services/clock';
 import type { KeyValueStorage, PhotoStore, Services, TokenVault } from '@/services/Services';
+import { createSignal } from '@/services/signal';
 import { createTabs } from '@/services/tabs';
+import { createAlertTray, createLocalPush } from './localPush';
 
 /** What a phone keeps when the app is killed. */
 export function createDisk() {
@@ -11,6 +13,7 @@ export function createDisk() {
     files: new Map<string, Uint8Array<ArrayBuffer>>(),
     token: null as string | null,
     full: false,
+    tray: createAlertTray(),
   };
 }
 export type Disk = ReturnType<typeof createDisk>;
@@ -51,26 +54,15 @@ const vaultOn = (disk: Disk): TokenVault => ({
   write: async (token) => void (disk.token = token),
 });
 
-function createSignal() {
-  const handlers = new Set<(on: boolean) => void>();
-  return {
-    emit: (on: boolean) => handlers.forEach((handler) => handler(on)),
-    subscribe(handler: (on: boolean) => void) {
-      handlers.add(handler);
-      return () => void handlers.delete(handler);
-    },
-  };
-}
-
 /** One run of the app on a phone with this disk, whose requests go to `adapter`. */
 export function createMemoryDevice(
   disk: Disk,
   adapter: AxiosAdapter,
   overrides: Partial<Services> = {},
 ) {
-  const network = createSignal();
-  const foreground = createSignal();
-  const services = {
+  const network = createSignal<boolean>();
+  const foreground = createSignal<boolean>();
+  const device = {
     apiUrl: 'https://helpdesk.test',
     http: axios.create({ adapter }),
     storage: storageOn(disk),
@@ -82,6 +74,14 @@ export function createMemoryDevice(
     newId: randomUUID,
     photoPicker: { pick: async () => [], recover: async () => [] },
     ...overrides,
-  } as Services;
-  return { services, announceNetwork: network.emit, announceForeground: foreground.emit };
+  };
+  const { push, emit: emitPush, tap: tapAlert } = createLocalPush(device, disk.tray);
+  const services: Services = { push, ...device };
+  return {
+    services,
+    emitPush,
+    tapAlert,
+    announceNetwork: network.emit,
+    announceForeground: foreground.emit,
+  };
 }

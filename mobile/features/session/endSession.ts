@@ -7,7 +7,7 @@ import { ACCOUNT_KEY, signedOut, type SignOutReason } from './sessionSlice';
 export const endSession =
   (reason: SignOutReason): AsyncThunk =>
   async (dispatch, _getState, { services, flushCache }) => {
-    const { storage, vault, photos, tabs } = services;
+    const { storage, vault, photos, tabs, push } = services;
     dispatch(signedOut(reason));
     await tabs.exclusive(ACCOUNT_KEY, () =>
       Promise.all(
@@ -15,6 +15,7 @@ export const endSession =
           storage.write({ [ACCOUNT_KEY]: null }),
           vault.write(null),
           forgetSavedPhotos(photos),
+          push.dismissAll(),
           flushCache(),
         ].map((wipe) => wipe.catch(ignoreFailure)),
       ),

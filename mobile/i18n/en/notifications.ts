@@ -1,13 +1,10 @@
 export const notifications = {
-  title: 'Notifications',
   channel: 'Tickets',
   empty: "You're all caught up.",
   emptyHint: 'New tickets, comments and assignments show up here.',
   notLoaded: "Couldn't load your notifications.",
-  offline: 'Offline – showing saved notifications',
-  unreadCount: '{{count}} unread',
   unread: 'Unread',
-  markRead: 'Mark read',
+  markRead: 'Mark read: {{text}}',
   markAllRead: 'Mark all read',
   open: 'Open',
   kind: {

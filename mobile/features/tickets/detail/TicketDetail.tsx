@@ -5,6 +5,7 @@ import { Screen } from '@/components/layout/Screen';
 import { IconButton } from '@/components/ui/IconButton';
 import { showToast } from '@/components/ui/Toast';
 import { Composer } from '@/features/composer/Composer';
+import { useReadOnOpen } from '@/features/notifications/useReadOnOpen';
 import { SyncBanner } from '@/features/unsent/SyncBanner';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useIsWide } from '@/hooks/useIsWide';
@@ -31,6 +32,7 @@ function LiveTicket({ ticketId, onClose }: Props): ReactNode {
   const { ticket, presence } = useLiveTicket(ticketId);
   const [panel, setPanel] = useState<Panel>();
   useReassignmentToast(ticket);
+  useReadOnOpen(ticketId);
   const exit = isPane ? { onClose } : { onBack: onClose };
 
   if (!ticket) {
