@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import { join } from 'node:path';
 import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties, type ConfigPlugin } from 'expo/config-plugins';

@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { selectNow } from '@/features/connection/connectionSlice';
+import { formatAgo } from '@/i18n/time';
 import { openTicket } from '@/navigation/openTicket';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { radius, space, themedStyles, type PairName } from '@/theme';

@@ -28,9 +28,12 @@ async function permissionFrom(
           importance: Notifications.AndroidImportance.HIGH,
         })
       : null;
-  const { granted, canAskAgain } = await query();
+  const { granted, canAskAgain, status } = await query();
   if (!granted) return canAskAgain ? 'askable' : 'denied';
-  return channel?.importance === Notifications.AndroidImportance.NONE ? 'denied' : 'granted';
+  // Android can hold the permission and still have the app's notifications off.
+  const silenced =
+    status !== 'granted' || channel?.importance === Notifications.AndroidImportance.NONE;
+  return silenced ? 'denied' : 'granted';
 }
 
 export const systemAlerts: SystemAlerts = {
