@@ -12,6 +12,7 @@ import { SignInCodeScreen } from '@/screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { useAppSelector } from '@/store/hooks';
 import { useTheme } from '@/theme';
+import { coveringOptions, hideWhenCovered } from './coveredScreens';
 import { linking } from './linking';
 import { navigationRef, openWaitingTicket } from './openTicket';
 import type { StackParams } from './routes';
@@ -50,7 +51,8 @@ export function Navigator(): ReactNode {
       onStateChange={openWaitingTicket}
     >
       <Stack.Navigator
-        screenOptions={{ headerShown: false }}
+        screenOptions={{ headerShown: false, ...coveringOptions }}
+        screenLayout={hideWhenCovered}
         layout={({ state, children }) => <SideTabsLayout stack={state}>{children}</SideTabsLayout>}
       >
         {status === 'signedOut' && (

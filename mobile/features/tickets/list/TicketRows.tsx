@@ -7,6 +7,7 @@ import {
 } from '@shopify/flash-list';
 import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { ListCell } from '@/components/layout/ListCell';
 import { useOpenTicket, useOpenTicketId } from '@/navigation/openTicket';
 import { space } from '@/theme';
 import type { TicketList } from '../data/useTicketList';
@@ -63,6 +64,7 @@ export function TicketRows({
       testID="ticket-list"
       data={list.ids}
       keyExtractor={keyOf}
+      CellRendererComponent={ListCell}
       renderItem={renderRow}
       onViewableItemsChanged={({ viewableItems }) => list.reach(viewableItems.at(-1)?.index ?? 0)}
       maintainVisibleContentPosition={NO_ANCHOR}

@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ListCell } from '@/components/layout/ListCell';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { useAppSelector } from '@/store/hooks';
@@ -59,6 +60,7 @@ export function Timeline({ ticket, editable, children }: Props): ReactNode {
         testID="timeline"
         data={entries}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         getItemType={kindOf}
         renderItem={renderEntry}
         ListHeaderComponent={header}
