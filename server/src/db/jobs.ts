@@ -8,20 +8,14 @@ export interface JobPayloads {
   mail_reply: { commentId: string };
 }
 
-interface JobOptions {
-  delayMs?: number;
-  /** A waiting job with the same key is replaced. */
-  key?: string;
-}
-
 export type Job = {
-  [Name in keyof JobPayloads]: { name: Name; payload: JobPayloads[Name] } & JobOptions;
+  [Name in keyof JobPayloads]: { name: Name; payload: JobPayloads[Name]; delayMs?: number };
 }[keyof JobPayloads];
 
 /** The call that enqueues a job, for a statement that also writes its cause. */
-export function addJobCall({ name, payload, delayMs = 0, key }: Job): RawBuilder<unknown> {
+export function addJobCall({ name, payload, delayMs = 0 }: Job): RawBuilder<unknown> {
   return sql`graphile_worker.add_job(${name}, ${JSON.stringify(payload)}::json,
-    run_at => now() + make_interval(secs => ${delayMs / 1000}), job_key => ${key ?? null})`;
+    run_at => now() + make_interval(secs => ${delayMs / 1000}))`;
 }
 
 /** Given a transaction, the job exists only if that transaction commits. */

@@ -75,7 +75,7 @@ export const deliverReply: Task<'mail_reply'> = async (context, payload, attempt
 
   const delayMs = Date.parse(unsentSince) + PHOTO_WAIT_MS - Date.parse(clock.now());
   if (reply.lacksPhotos && delayMs > 0) {
-    return enqueueJob(db, { name: 'mail_reply', payload, delayMs, key: `photos of ${reply.id}` });
+    return enqueueJob(db, { name: 'mail_reply', payload, delayMs });
   }
 
   try {
