@@ -2,10 +2,10 @@ import '@/i18n';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { GestureRoot } from '@/components/gestures/GestureRoot';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { KeyboardProvider } from '@/components/layout/keyboard';
 import { ToastHost } from '@/components/ui/Toast';
 import { AlertListener } from '@/features/notifications/AlertListener';
 import { PhotoRecovery } from '@/features/photos/PhotoRecovery';
@@ -22,7 +22,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: Services }): ReactNode {
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <KeyboardProvider>
           <EngineProvider services={services}>
@@ -30,7 +30,7 @@ export function App({ services }: { services: Services }): ReactNode {
           </EngineProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }
 

@@ -1,15 +1,15 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { size, space, themedStyles } from '@/theme';
+import { Band, type BandProps } from './Band';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { size, space, themedStyles } from '@/theme';
-import { Band, type BandProps } from './Band';
+} from './keyboard';
 
 interface Props extends BandProps {
   /**

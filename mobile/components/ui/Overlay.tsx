@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { GestureRoot } from '@/components/gestures/GestureRoot';
+import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { themedStyles } from '@/theme';
 import { ToastHost } from './Toast';
 
@@ -24,7 +24,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
       aria-label={label}
       onRequestClose={onClose}
     >
-      <GestureHandlerRootView style={styles.scrim} onAccessibilityEscape={onClose}>
+      <GestureRoot style={styles.scrim} onAccessibilityEscape={onClose}>
         <View
           style={StyleSheet.absoluteFill}
           onStartShouldSetResponder={() => true}
@@ -34,7 +34,7 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
           <View style={styles.stage}>{children}</View>
         </KeyboardAvoidingView>
         <ToastHost />
-      </GestureHandlerRootView>
+      </GestureRoot>
     </Modal>
   );
 }

@@ -1,8 +1,8 @@
-import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGestureViews } from '@/components/gestures/GestureRoot';
 import { radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -43,6 +43,9 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
   const { close, question } = useDiscardGuard(dirty, onClose);
+  const views = useGestureViews();
+  if (!views) return null;
+  const { BottomSheet, BottomSheetScrollView } = views;
   return (
     <Overlay label={title} onClose={close}>
       <BottomSheet

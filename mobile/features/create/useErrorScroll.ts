@@ -1,7 +1,7 @@
 import { useRef, useState, type RefObject } from 'react';
 import type { FieldErrors } from 'react-hook-form';
 import type { View } from 'react-native';
-import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
+import type { KeyboardAwareScrollViewRef } from '@/components/layout/keyboard';
 import { BLANK_TICKET, type Anchor, type TicketValues } from './ticketForm';
 
 interface ErrorScroll {

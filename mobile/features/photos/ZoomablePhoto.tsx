@@ -2,12 +2,8 @@ import { Image } from 'expo-image';
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import {
-  fitContainer,
-  ResumableZoom,
-  type ResumableZoomRefType,
-  type SwipeDirection,
-} from 'react-native-zoom-toolkit';
+import type { ResumableZoomRefType, SwipeDirection } from 'react-native-zoom-toolkit';
+import { useGestureViews } from '@/components/gestures/GestureRoot';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import type { Photo } from '@/features/tickets/data/timelineSelectors';
@@ -27,6 +23,9 @@ export function ZoomablePhoto({ photo, onSwipe, ref }: Props): ReactNode {
   const window = useWindowDimensions();
   const thumbnail = usePhotoUri(photo, 'thumbnail');
   const uri = usePhotoUri(photo, 'full') ?? thumbnail;
+  const views = useGestureViews();
+  if (!views) return <Spinner fill />;
+  const { ResumableZoom, fitContainer } = views;
 
   return (
     <View style={styles.ground}>

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Image, View } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/icons/notification.png';
+import { KeyboardAwareScrollView } from '@/components/layout/keyboard';
 import { Text } from '@/components/ui/Text';
 import { useIsWide } from '@/hooks/useIsWide';
 import { radius, space, themedStyles, useTheme } from '@/theme';

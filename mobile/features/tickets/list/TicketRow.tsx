@@ -1,7 +1,6 @@
 import { memo, useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
+import { SwipeRight } from '@/components/gestures/SwipeRight';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
@@ -10,7 +9,6 @@ import { radius, space, themedStyles } from '@/theme';
 import { RowFace } from './RowFace';
 import { spokenRow, useRowFacts } from './rowFacts';
 import { TakeButton } from './TakeButton';
-import { useSwipeRight } from './useSwipeRight';
 
 export interface RowHandlers {
   onOpen: (id: string) => void;
@@ -40,12 +38,11 @@ export const TicketRow = memo(function TicketRow({
   const selecting = checked !== undefined;
   const offersTake = Boolean(facts?.takeable) && !selecting;
   const take = useCallback(() => onTake(id), [onTake, id]);
-  const swipe = useSwipeRight(offersTake, take);
   if (!facts) return null;
 
   function press(): void {
     if (selecting) onToggle(id);
-    else if (!swipe.isMoving()) onOpen(id);
+    else onOpen(id);
   }
 
   return (
@@ -58,8 +55,8 @@ export const TicketRow = memo(function TicketRow({
           </Text>
         </View>
       )}
-      <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
-        <Animated.View style={[styles.card, (checked ?? current) && styles.marked, swipe.style]}>
+      <SwipeRight enabled={offersTake} onSwiped={take}>
+        <View style={[styles.card, (checked ?? current) && styles.marked]}>
           <Touchable
             role={selecting ? 'checkbox' : 'button'}
             aria-label={spokenRow(facts)}
@@ -78,8 +75,8 @@ export const TicketRow = memo(function TicketRow({
             <RowFace facts={facts} checked={checked} offersTake={offersTake} />
           </Touchable>
           {offersTake && <TakeButton number={facts.number} onPress={take} />}
-        </Animated.View>
-      </GestureDetector>
+        </View>
+      </SwipeRight>
     </View>
   );
 });

@@ -1,0 +1,6 @@
+import * as views from './gestureViews';
+
+export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';
+
+/** Undefined only in a browser, until they have loaded. */
+export const useGestureViews = (): typeof views | undefined => views;
