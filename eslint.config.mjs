@@ -48,7 +48,7 @@ export default defineConfig(
       '@typescript-eslint/no-floating-promises': 'error',
     },
   },
-  { files: ['**/*.config.js'], rules: { 'no-undef': 'off' } },
+  { files: ['**/*.config.{js,cjs}'], rules: { 'no-undef': 'off' } },
   forbid(['core/**'], { regex: '^(?!\\.|zod$)', message: 'core is pure: it imports Zod alone.' }),
   forbid(['server/**'], workspaces('mobile', 'dev', 'test', 'bench')),
   forbid(['mobile/**'], outsideTheApp),
