@@ -9,6 +9,17 @@ import { freePort } from './freePort';
 const WEB_ROOT =
   process.env.WEB_ROOT || fileURLToPath(new URL('../../mobile/dist', import.meta.url));
 
+export const environmentFor = (databaseUrl: string, smtpUrl: string, port: number) => ({
+  DATABASE_URL: databaseUrl,
+  SMTP_URL: smtpUrl,
+  MAIL_FROM: 'Harbour Support <desk@harbour.example>',
+  PUBLIC_URL: `http://127.0.0.1:${port}`,
+  HOST: '127.0.0.1',
+  PORT: String(port),
+  LOG_LEVEL: 'error',
+  WEB_ROOT,
+});
+
 /** The server as production assembles it, on a throwaway database and a real SMTP listener. */
 export async function deploy() {
   const [database, mailbox, port] = await Promise.all([
@@ -16,18 +27,9 @@ export async function deploy() {
     openMailbox(),
     freePort(),
   ]);
-  const url = `http://127.0.0.1:${port}`;
   const clock = createTestClock();
-  const settings = readSettings({
-    DATABASE_URL: database.url,
-    SMTP_URL: mailbox.url,
-    MAIL_FROM: 'Harbour Support <desk@harbour.example>',
-    PUBLIC_URL: url,
-    HOST: '127.0.0.1',
-    PORT: String(port),
-    LOG_LEVEL: 'error',
-    WEB_ROOT,
-  });
+  const settings = readSettings(environmentFor(database.url, mailbox.url, port));
+  const url = settings.PUBLIC_URL;
   let server = await startServer(settings, clock);
 
   /** Each call resolves to the reply's body, and rejects unless it was a success. */

@@ -1,11 +1,12 @@
 import type { Notification } from '@rovedesk/core';
 import { buildServer, type ServerOptions } from '@rovedesk/server/buildServer';
 import { openDatabase } from '@rovedesk/server/db/database';
+import { migrate } from '@rovedesk/server/db/migrate';
 import type { Services } from '@rovedesk/server/http/routes';
 import type { Mailer } from '@rovedesk/server/mail/mailer';
 import type { FastifyInstance, InjectOptions } from 'fastify';
 import { createTestClock } from './clock';
-import { createTestDatabase } from './database';
+import { createTestDatabase, type TestDatabase } from './database';
 import { createHelpdesk } from './helpdesk';
 
 type Headers = Record<string, string>;
@@ -41,9 +42,13 @@ export function apiClient(app: FastifyInstance, token?: string) {
 export type ApiClient = ReturnType<typeof apiClient>;
 
 /** The real server on a throwaway database. Unless others are given, mail and pushes are recorded. */
-export async function createTestServer(options: Partial<Omit<ServerOptions, 'db' | 'clock'>> = {}) {
-  const { url, drop } = await createTestDatabase();
+export async function createTestServer(
+  options: Partial<Omit<ServerOptions, 'db' | 'clock'>> = {},
+  existing?: TestDatabase,
+) {
+  const { url, drop } = existing ?? (await createTestDatabase());
   const database = openDatabase(url, 6);
+  if (existing) await migrate(database);
   const clock = createTestClock();
   const mails: Parameters<Mailer['send']>[0][] = [];
   const pushes: Notification[] = [];
