@@ -6,7 +6,7 @@ import { notFound } from '../http/errors';
 const NAMED_BY_CONTENT = /[0-9a-f]{32}[^/]*$/;
 const page = { config: { access: 'public' }, schema: { hide: true } } as const;
 
-/** Serves the app's web build under `/app`. Any address there that names no file is a screen. */
+/** Serves the app's web build under `/app`. Every screen's address gets the one page. */
 export async function serveWebApp(app: FastifyInstance, root: string): Promise<void> {
   await app.register(fastifyStatic, {
     root: resolve(root),
@@ -22,9 +22,10 @@ export async function serveWebApp(app: FastifyInstance, root: string): Promise<v
 
   for (const url of ['/', '/app']) app.get(url, page, (_request, reply) => reply.redirect('/app/'));
 
-  app.get<{ Params: { '*': string } }>('/app/*', page, ({ params }, reply) => {
+  app.get<{ Params: { '*': string } }>('/app/*', page, ({ params, headers }, reply) => {
     const path = params['*'];
-    if (!/\.\w+$/.test(path)) return reply.sendFile('index.html');
+    const isScreen = headers.accept?.includes('text/html') || !/\.\w+$/.test(path);
+    if (isScreen) return reply.sendFile('index.html');
     if (!/^[\w@./-]+$/.test(path)) throw notFound('There is no such file.');
     // The service worker also answers for `/`, so that the bare address opens offline.
     return reply.header('service-worker-allowed', '/').sendFile(path);
