@@ -1,9 +1,5 @@
-import type { Notification } from '@rovedesk/core';
 import { useEffect, useRef } from 'react';
-import { showToast } from '@/components/ui/Toast';
 import { selectOnline } from '@/features/connection/connectionSlice';
-import { t } from '@/i18n';
-import { openTicket } from '@/navigation/openTicket';
 import { useServices } from '@/services/ServicesContext';
 import { ignoreFailure } from '@/store/Failure';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
@@ -11,13 +7,6 @@ import type { RootState } from '@/store/types';
 import { listenForAlerts } from './listenForAlerts';
 import { selectUnread } from './notificationsSlice';
 import { syncNotifications } from './syncNotifications';
-
-function toast({ text, ticketId }: Notification): void {
-  showToast({
-    text,
-    action: { label: t('notifications.open'), onPress: () => openTicket(ticketId) },
-  });
-}
 
 const selectSyncedCursor = (state: RootState): string | null =>
   selectOnline(state) && state.copy.meta.syncedAt ? state.copy.meta.cursor : null;
@@ -32,7 +21,7 @@ export function AlertListener(): null {
   const unreadBefore = useRef(unread);
 
   useEffect(() => {
-    if (token) return dispatch(listenForAlerts(token, { onTap: openTicket, onUnseen: toast }));
+    if (token) return dispatch(listenForAlerts(token));
   }, [dispatch, token]);
 
   // Following the sync also brings alerts through a network that blocks WebSockets.

@@ -9,9 +9,9 @@ import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { selectNow } from '@/features/connection/connectionSlice';
 import { formatAgo } from '@/i18n/time';
-import { openTicket } from '@/navigation/openTicket';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { radius, space, themedStyles, type PairName } from '@/theme';
+import { followAlert } from './followAlert';
 import { markRead } from './syncNotifications';
 
 const MARKS: Record<NotificationKind, { icon: IconName; tone: PairName }> = {
@@ -21,7 +21,7 @@ const MARKS: Record<NotificationKind, { icon: IconName; tone: PairName }> = {
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactNode {
-  const { id, ticketId, kind, text, read, createdAt } = notification;
+  const { id, kind, text, read, createdAt } = notification;
   const { t } = useTranslation();
   const styles = useStyles();
   const dispatch = useAppDispatch();
@@ -33,7 +33,7 @@ export function NotificationRow({ notification }: { notification: Notification }
       <Touchable
         role="button"
         aria-label={[...(read ? [] : [t('notifications.unread')]), title, text, when].join(', ')}
-        onPress={() => openTicket(ticketId)}
+        onPress={() => dispatch(followAlert(notification))}
         style={styles.face}
       >
         {!read && <View style={styles.stripe} />}

@@ -1,24 +1,21 @@
 import type { Notification } from '@rovedesk/core';
+import { showToast } from '@/components/ui/Toast';
 import { anyReply, callApi } from '@/features/connection/callApi';
 import { selectAccount } from '@/features/session/sessionSlice';
 import { syncNow } from '@/features/sync/pullChanges';
+import { t } from '@/i18n';
 import type { Unsubscribe } from '@/services/Services';
 import { ignoreFailure } from '@/store/Failure';
 import { createLoop } from '@/store/loop';
 import type { Thunk } from '@/store/types';
 import { firstTime } from './firstTime';
+import { followAlert } from './followAlert';
 import { isForCurrentUser, raiseAlerts } from './raiseAlerts';
 import { syncNotifications } from './syncNotifications';
 
-interface Handlers {
-  onTap: (ticketId: string) => void;
-  /** For a push that the system would not show, about a ticket that isn't open. */
-  onUnseen: (notification: Notification) => void;
-}
-
 /** Registers this device for the signed-in user, and takes their pushes and taps. */
 export const listenForAlerts =
-  (token: string, { onTap, onUnseen }: Handlers): Thunk<Unsubscribe> =>
+  (token: string): Thunk<Unsubscribe> =>
   (dispatch, getState, { services: { push, clock } }) => {
     const list = createLoop(clock, () => dispatch(syncNotifications()));
     const registration = createLoop(clock, async () => {
@@ -38,14 +35,18 @@ export const listenForAlerts =
       const raising = dispatch(raiseAlerts([notification])).catch(() => [notification]);
       void list.run();
       const [refused] = await raising;
-      if (refused && refused.ticketId !== getState().notifications.openTicketId) onUnseen(refused);
+      if (!refused || refused.ticketId === getState().notifications.openTicketId) return;
+      showToast({
+        text: refused.text,
+        action: { label: t('notifications.open'), onPress: () => dispatch(followAlert(refused)) },
+      });
     }
 
     async function open(notification: Notification): Promise<void> {
       // Android reports the tap again when it restarts the app from the recent apps.
       const ids = [notification.id];
       const [first] = await dispatch(firstTime('tapped', ids)).catch(() => ids);
-      if (first && isForCurrentUser(getState(), notification)) onTap(notification.ticketId);
+      if (first && isForCurrentUser(getState(), notification)) dispatch(followAlert(notification));
     }
 
     const subscriptions = [

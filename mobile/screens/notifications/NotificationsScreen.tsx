@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
-import { IconButton } from '@/components/ui/IconButton';
 import { NotificationList } from '@/features/notifications/NotificationList';
 import { selectUnreadCount } from '@/features/notifications/notificationsSlice';
 import { PermissionBanner } from '@/features/notifications/PermissionBanner';
 import { markRead } from '@/features/notifications/syncNotifications';
+import { BandButton } from '@/features/tickets/parts/BandButton';
 import { SyncBanner } from '@/features/unsent/SyncBanner';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 
@@ -19,9 +19,7 @@ export function NotificationsScreen(): ReactNode {
       title={t('shell.tabs.Notifications')}
       actions={
         hasUnread && (
-          <IconButton
-            variant="band"
-            icon="checkmark-done-outline"
+          <BandButton
             label={t('notifications.markAllRead')}
             onPress={() => dispatch(markRead({ all: true }))}
           />
