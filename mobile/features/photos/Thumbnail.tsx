@@ -38,7 +38,14 @@ export function Thumbnail({ photo, onOpen, onRemove }: Props): ReactNode {
         style={[styles.frame, action?.failure && styles.failed]}
       >
         {uri === null && <Icon name="image-outline" size={28} />}
-        {uri && <Image alt="" source={uri} cachePolicy="memory" style={StyleSheet.absoluteFill} />}
+        {uri && (
+          <Image
+            accessibilityLabel=""
+            source={uri}
+            cachePolicy="memory"
+            style={StyleSheet.absoluteFill}
+          />
+        )}
         {action && percent === null && (
           <View style={[styles.disc, styles.mark]}>
             <Icon name={action.failure ? 'alert' : 'cloud-upload'} size={14} color="onPhoto" />

@@ -39,7 +39,7 @@ export function ZoomablePhoto({ photo, onSwipe, ref }: Props): ReactNode {
         <ResumableZoom ref={ref} extendGestures onSwipe={onSwipe}>
           <Image
             accessible
-            alt={photo.fileName}
+            accessibilityLabel={photo.fileName}
             source={uri}
             cachePolicy="memory"
             contentFit="contain"
