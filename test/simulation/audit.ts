@@ -35,10 +35,11 @@ const SERVER_FAULTS = {
         (select count(*) from comments c where c."ticketId" = n."ticketId" and "authorId" <> n."userId")
       else 1 + (select count(*) from ticket_events e, json_array_elements(changes::json) change
         where e."ticketId" = n."ticketId" and change->>'to' = n."userId"::text) end`,
-  'A reply has no mail job, or several, or a note has one': `
+  'Mail jobs are not one for each reply and one for each photo': `
     select from comments c left join (
       select payload->>'commentId' as id, count(*) as jobs from graphile_worker._private_jobs group by 1
-    ) queued on queued.id = c.id::text where coalesce(jobs, 0) <> (not "isPrivate")::int`,
+    ) queued on queued.id = c.id::text where coalesce(jobs, 0) <>
+      (not "isPrivate")::int + (select count(*) from attachments where "commentId" = c.id)`,
 };
 
 function* auditQueue(phone: Phone, effects: Map<string, { times; revision }>, deleted, keys) {

@@ -57,6 +57,7 @@ export async function deploy() {
 
   return {
     url,
+    databaseUrl: database.url,
     mailbox,
     clock,
     as,
