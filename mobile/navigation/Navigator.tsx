@@ -58,7 +58,11 @@ export function Navigator(): ReactNode {
         {status === 'signedOut' && (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
+            <Stack.Screen
+              name="SignInCode"
+              component={SignInCodeScreen}
+              initialParams={{ email: '' }}
+            />
           </>
         )}
         {status === 'setup' && <Stack.Screen name="Setup" component={SetupScreen} />}

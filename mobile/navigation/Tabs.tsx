@@ -10,6 +10,7 @@ import { CreateScreen } from '@/screens/create/CreateScreen';
 import { NotificationsScreen } from '@/screens/notifications/NotificationsScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { themedStyles } from '@/theme';
+import { hideWhenCovered } from './coveredScreens';
 import type { TabName, TabParams } from './routes';
 import { TabList } from './TabList';
 import { TicketsRoute } from './ticketRoutes';
@@ -20,6 +21,7 @@ export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
       screenOptions={{ headerShown: false }}
+      screenLayout={hideWhenCovered}
       tabBar={(props) => <BottomBar {...props} />}
     >
       <Tab.Screen name="Tickets" component={TicketsRoute} />

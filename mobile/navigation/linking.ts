@@ -13,7 +13,7 @@ export const linking: LinkingOptions<StackParams> = {
     initialRouteName: 'Tabs',
     screens: {
       SignIn: 'sign-in',
-      SignInCode: 'sign-in/:email',
+      SignInCode: 'sign-in/code',
       Setup: 'set-up',
       Tabs: {
         screens: {

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode, type Ref } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastsAbove } from '@/components/ui/toastLift';
 import { size, space, themedStyles } from '@/theme';
 import { Band, type BandProps } from './Band';
 import {
@@ -77,6 +78,7 @@ export function Screen({
           >
             <View style={[styles.column, body !== 'plain' && styles.footerPadding]}>{footer}</View>
           </View>
+          <ToastsAbove height={tabBarHeight + footerHeight} />
         </KeyboardStickyView>
       )}
     </KeyboardAvoidingView>

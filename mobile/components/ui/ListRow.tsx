@@ -7,7 +7,8 @@ import { Touchable } from './Touchable';
 
 export interface ListRowProps {
   label: string;
-  detail?: string;
+  /** One text wraps. Several get a line each. */
+  detail?: string | string[];
   icon?: IconName;
   /** In place of the icon, such as an avatar. */
   leading?: ReactNode;
@@ -38,6 +39,7 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const styles = useStyles();
   const style = [styles.row, divided && styles.divided];
+  const details = [detail ?? []].flat().filter(Boolean);
   const content = (
     <>
       {leading ?? (icon && <Icon name={icon} size={22} color={danger ? 'danger' : 'brand'} />)}
@@ -45,11 +47,16 @@ export function ListRow({
         <Text color={danger ? 'danger' : 'text'} numberOfLines={3}>
           {label}
         </Text>
-        {detail ? (
-          <Text variant="caption" color="textMuted" numberOfLines={3}>
-            {detail}
+        {details.map((line) => (
+          <Text
+            key={line}
+            variant="caption"
+            color="textMuted"
+            numberOfLines={details.length > 1 ? 1 : 3}
+          >
+            {line}
           </Text>
-        ) : null}
+        ))}
       </View>
       {trailing}
       {chevron && <Icon name="chevron-forward" size={18} />}
@@ -57,12 +64,7 @@ export function ListRow({
   );
   if (!control.onPress) return <View style={style}>{content}</View>;
   return (
-    <Touchable
-      role={role}
-      aria-label={detail ? `${label}, ${detail}` : label}
-      {...control}
-      style={style}
-    >
+    <Touchable role={role} aria-label={[label, ...details].join(', ')} {...control} style={style}>
       {content}
     </Touchable>
   );

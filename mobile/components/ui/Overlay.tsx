@@ -31,7 +31,10 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
           onResponderRelease={() => onClose()}
         />
         <KeyboardAvoidingView behavior="padding" style={styles.stage}>
-          <View style={styles.stage}>{children}</View>
+          {/* It takes a browser's first focus. A control that is still sliding in would be scrolled to. */}
+          <View tabIndex={-1} style={styles.stage}>
+            {children}
+          </View>
         </KeyboardAvoidingView>
         <ToastHost />
       </GestureRoot>
@@ -41,5 +44,5 @@ export function Overlay({ label, onClose, children }: Props): ReactNode {
 
 const useStyles = themedStyles(({ colors }) => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, pointerEvents: 'box-none' },
+  stage: { flex: 1, pointerEvents: 'box-none', outlineStyle: 'solid', outlineWidth: 0 },
 }));

@@ -2,7 +2,7 @@ import { LIMITS } from '@rovedesk/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
-import { size, useTheme } from '@/theme';
+import { size, space, useTheme } from '@/theme';
 import { useFieldStyles } from './Field';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -57,6 +57,6 @@ export function SearchBox({
 }
 
 const styles = StyleSheet.create({
-  box: { minHeight: size.target, paddingRight: 0 },
+  box: { minHeight: size.target, paddingRight: space.xs },
   input: { flex: 1, minWidth: 0, minHeight: size.target, padding: 0 },
 });

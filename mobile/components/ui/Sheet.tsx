@@ -56,6 +56,7 @@ export function Sheet({
         snapPoints={pinned ? STEADY_HEIGHT : undefined}
         topInset={insets.top + space.xl}
         animationConfigs={SLIDE}
+        overDragResistanceFactor={0}
         // By default the sheet is one "slider" to a screen reader, which hides its content.
         accessible={false}
         accessibilityRole={null}
@@ -119,7 +120,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: space.xs,
     paddingLeft: space.lg,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: space.sm },
   pinned: { paddingHorizontal: space.lg, paddingBottom: space.md },
   padded: { gap: space.lg, paddingHorizontal: space.lg, paddingTop: space.xs },
 }));

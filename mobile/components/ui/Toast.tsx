@@ -5,6 +5,7 @@ import Toast, { type ToastConfig } from 'react-native-toast-message';
 import { radius, size, space, themedStyles } from '@/theme';
 import { Button } from './Button';
 import { Text } from './Text';
+import { useToastLift } from './toastLift';
 
 interface Message {
   text: string;
@@ -31,8 +32,9 @@ export function showToast(message: Message): void {
 
 function ToastCard({ text, kind = 'info', action }: Message): ReactNode {
   const styles = useStyles();
+  const marginBottom = useToastLift();
   return (
-    <View role="alert" style={styles.card}>
+    <View role="alert" style={[styles.card, { marginBottom }]}>
       <View style={[styles.stripe, styles[kind]]} />
       <Text variant="small" style={styles.text}>
         {text}
@@ -60,7 +62,12 @@ const config: ToastConfig = {
 export function ToastHost(): ReactNode {
   const { bottom } = useSafeAreaInsets();
   // A toast raised as its dialog closes moves to the host below.
-  useEffect(() => () => showing && showToast(showing), []);
+  useEffect(() => {
+    const earlier = showing;
+    return () => {
+      if (showing && showing !== earlier) showToast(showing);
+    };
+  }, []);
   return (
     <Toast
       config={config}

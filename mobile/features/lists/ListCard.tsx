@@ -51,7 +51,7 @@ export function ListCard({ kind }: { kind: ListKind }): ReactNode {
           trailing={
             <View style={styles.buttons}>
               <IconButton
-                icon="pencil-outline"
+                icon="create-outline"
                 label={t('lists.rename', { name: entry.name })}
                 onPress={() => setEditing({ entry })}
               />

@@ -34,7 +34,7 @@ export function ProfileCard(): ReactNode {
         </View>
         <IconButton
           variant="tinted"
-          icon="pencil-outline"
+          icon="create-outline"
           label={t('settings.profile.edit')}
           onPress={() => setEditing(true)}
         />

@@ -1,16 +1,18 @@
-import { foldText, holdsEveryWord, parseSearch } from '@rovedesk/core';
+import { compareText, foldText, holdsEveryWord, parseSearch } from '@rovedesk/core';
 import { rawTimeZones } from '@vvo/tzdb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/ui/OptionList';
 import { zoneLabel } from './zoneLabel';
 
-const ZONES = rawTimeZones.map((zone) => ({
-  value: zone.name,
-  label: zoneLabel(zone.name),
-  detail: `${zone.countryName} · ${zone.alternativeName}`,
-  keywords: [...zone.group.map(zoneLabel), ...zone.mainCities, zone.abbreviation].join(' '),
-}));
+const ZONES = rawTimeZones
+  .map((zone) => ({
+    value: zone.name,
+    label: zoneLabel(zone.name),
+    detail: `${zone.countryName} · ${zone.alternativeName}`,
+    keywords: [...zone.group.map(zoneLabel), ...zone.mainCities, zone.abbreviation].join(' '),
+  }))
+  .sort((a, b) => compareText(a.label, b.label));
 
 const bareZone = (value: string): (typeof ZONES)[number] => ({
   value,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, View } from 'react-native';
+import { Image, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import mark from '@/assets/icons/notification.png';
 import { KeyboardAwareScrollView } from '@/components/layout/keyboard';
@@ -15,6 +15,7 @@ interface Props {
 }
 
 const ROOM_FOR_ERROR_AND_BUTTON = 120;
+const MARK_FROM_HEIGHT = 660;
 
 /** The frame of every step before the user is signed in. */
 export function Welcome({ title, intro, children }: Props): ReactNode {
@@ -23,6 +24,7 @@ export function Welcome({ title, intro, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const wide = useIsWide();
+  const { height } = useWindowDimensions();
   return (
     <View style={[styles.behindStatusBar, { paddingTop: insets.top }]}>
       <KeyboardAwareScrollView
@@ -33,7 +35,9 @@ export function Welcome({ title, intro, children }: Props): ReactNode {
         contentContainerStyle={wide && styles.sideBySide}
       >
         <View style={[styles.brand, wide ? styles.half : styles.band]}>
-          <Image aria-hidden source={mark} tintColor={colors.onBand} style={styles.mark} />
+          {height >= MARK_FROM_HEIGHT && (
+            <Image aria-hidden source={mark} tintColor={colors.onBand} style={styles.mark} />
+          )}
           <Text variant="display" color="onBand" centered maxFontSizeMultiplier={1.3}>
             {t('common.appName')}
           </Text>

@@ -28,7 +28,7 @@ export function MemberList({ title, users, onSelect }: Props): ReactNode {
           divided={index > 0 || title !== undefined}
           leading={<Avatar name={user.name} tone={user.active ? 'info' : 'neutral'} />}
           label={user.id === me.id ? t('team.you', { name: user.name }) : user.name}
-          detail={`${user.email}\n${describePosition(user, groups)}`}
+          detail={[user.email, describePosition(user, groups)]}
           onPress={() => onSelect(user)}
         />
       ))}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { showToast } from '@/components/ui/Toast';
 import { RequestDialog } from '@/features/settings/RequestDialog';
 import { syncNow } from '@/features/sync/pullChanges';
-import { selectWorkload } from '@/features/tickets/data/ticketSelectors';
+import { selectWorkload } from '@/features/tickets/data/listSelectors';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { changeUser } from './teamRequests';
 

@@ -1,7 +1,7 @@
 export const signIn = {
   tagline: 'Your helpdesk, with or without a signal.',
   title: 'Sign in',
-  intro: "Enter your work address and we'll send you a one-time code.",
+  intro: "We'll send a one-time code to your work address.",
   email: 'E-mail address',
   emailExample: 'you@company.com',
   sendCode: 'Send code',
