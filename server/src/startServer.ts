@@ -40,7 +40,7 @@ export async function startServer(settings: Settings, clock: Clock): Promise<Run
   serveOpenApi(app);
   await serveWebApp(app, settings.WEB_ROOT);
   await app.listen({ host: settings.HOST, port: settings.PORT });
-  const jobs = await startJobs({ databaseUrl, mailer, clock, publicUrl, log: app.log });
+  const jobs = startJobs({ databaseUrl, mailer, clock, publicUrl, log: app.log });
 
   async function stop(): Promise<void> {
     const patience = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);

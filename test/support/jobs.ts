@@ -1,6 +1,5 @@
 import { TIMED_WORK } from '@rovedesk/server/jobs/runner';
-import { workerOptions } from '@rovedesk/server/jobs/tasks';
-import { runOnce } from 'graphile-worker';
+import { createWorker } from '@rovedesk/server/jobs/worker';
 import { sql } from 'kysely';
 import type { TestServer } from './server';
 
@@ -14,8 +13,5 @@ export async function runDueJobs({ services, database, app }: TestServer) {
     array(select id from graphile_worker.jobs where run_at > now()), run_at => now())`.execute(
     database.db,
   );
-  await runOnce({
-    ...workerOptions(context),
-    pgPool: database.pool,
-  });
+  await createWorker(context, database.pool)();
 }

@@ -1,13 +1,12 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { HOUR_MS } from '@rovedesk/core';
-import { run, type RunnerOptions } from 'graphile-worker';
 import { openDatabase } from '../db/database';
 import { collectMissedAlerts } from '../notifications/missedAlerts';
 import { watchForAbandonedJobs } from './abandonedJobs';
 import { closeResolved } from './closeResolved';
 import type { JobContext, Sweep } from './context';
 import { prune } from './prune';
-import { workerOptions } from './tasks';
+import { createWorker } from './worker';
 
 interface Routine {
   sweep: Sweep;
@@ -22,20 +21,7 @@ export const TIMED_WORK: Routine[] = [
 
 const JOBS_AT_ONCE = 3;
 
-async function workUntilStopped(options: RunnerOptions, stopping: AbortSignal): Promise<void> {
-  const runner = await run({
-    ...options,
-    concurrency: JOBS_AT_ONCE,
-    parsedCronItems: [],
-  });
-  // It rejects only if the runner has just stopped by itself.
-  const stop = (): void => void runner.stop().catch(() => {});
-  if (stopping.aborted) stop();
-  stopping.addEventListener('abort', stop);
-  await runner.promise.finally(() => stopping.removeEventListener('abort', stop));
-}
-
-export interface RunningJobs {
+interface RunningJobs {
   /** Lets the jobs in hand finish. */
   stop(): Promise<void>;
 }
@@ -45,8 +31,8 @@ export function startJobs({
   databaseUrl,
   ...rest
 }: Omit<JobContext, 'db'> & { databaseUrl: string }): RunningJobs {
-  // One more listens for new jobs, and two serve the queue and the sweeps.
-  const { db, pool, close } = openDatabase(databaseUrl, JOBS_AT_ONCE + 3);
+  // A worker holds one for the queue and one for its job. The sweeps share the last.
+  const { db, pool, close } = openDatabase(databaseUrl, 2 * JOBS_AT_ONCE + 1);
   const context = { ...rest, db };
   const stopper = new AbortController();
   const { signal } = stopper;
@@ -60,10 +46,11 @@ export function startJobs({
     }
   }
 
-  // graphile-worker gives up after a long outage, so it too is started again.
-  const work: Sweep = () => workUntilStopped({ ...workerOptions(context), pgPool: pool }, signal);
   const loops = [
-    { sweep: work, pauseMs: 1_000 },
+    ...Array.from({ length: JOBS_AT_ONCE }, () => ({
+      sweep: createWorker(context, pool, signal),
+      pauseMs: 1_000,
+    })),
     { sweep: watchForAbandonedJobs(), pauseMs: 3_000 },
     ...TIMED_WORK,
   ].map(repeat);

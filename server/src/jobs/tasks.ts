@@ -1,4 +1,4 @@
-import { Logger, type RunnerOptions, type Task as WorkerTask } from 'graphile-worker';
+import type { Task as WorkerTask } from 'graphile-worker';
 import type { JobPayloads } from '../db/jobs';
 import { deliverReply } from '../mail/deliverReply';
 import { MailRefused } from '../mail/mailer';
@@ -7,8 +7,7 @@ import { sendMissedAlerts } from '../notifications/missedAlerts';
 import { markAsRunning } from './abandonedJobs';
 import type { JobContext, Task } from './context';
 
-/** How graphile-worker runs our jobs, on any pool. */
-export function workerOptions(context: JobContext): RunnerOptions {
+export function taskList(context: JobContext): Record<keyof JobPayloads, WorkerTask> {
   const { db, log } = context;
 
   function inTransaction<Name extends keyof JobPayloads>(task: Task<Name>): WorkerTask {
@@ -26,16 +25,8 @@ export function workerOptions(context: JobContext): RunnerOptions {
   }
 
   return {
-    taskList: {
-      mail_alerts: inTransaction<'mail_alerts'>(sendMissedAlerts),
-      mail_invitation: inTransaction<'mail_invitation'>(sendInvitation),
-      mail_reply: inTransaction<'mail_reply'>(deliverReply),
-    } satisfies Record<keyof JobPayloads, WorkerTask>,
-    noHandleSignals: true,
-    // Only batched results are saved again after a lost connection. Otherwise it ends the process.
-    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
-    logger: new Logger(() => (level: string, message) => {
-      if (level === 'error' || level === 'warning') log.warn(message);
-    }),
+    mail_alerts: inTransaction<'mail_alerts'>(sendMissedAlerts),
+    mail_invitation: inTransaction<'mail_invitation'>(sendInvitation),
+    mail_reply: inTransaction<'mail_reply'>(deliverReply),
   };
 }
