@@ -3,11 +3,11 @@ import { unsentPhotoName } from '@/features/copy/photoNames';
 import { takeIn } from '@/features/copy/takeIn';
 import { selectSignedIn } from '@/features/session/sessionSlice';
 import { Failure, ignoreFailure } from '@/store/Failure';
-import { backoffMs } from '@/store/loop';
+import { backoffMs } from '@/services/backoff';
 import type { AsyncThunk, RootState } from '@/store/types';
 import { sendable } from './ordering';
-import { inQueueOrder, MAX_ATTEMPTS, photosOf, type PendingAction } from './pendingAction';
-import { actionBackedOff, actionRested } from './queueSlice';
+import { MAX_ATTEMPTS, photosOf, type PendingAction } from './pendingAction';
+import { actionBackedOff, actionRested, selectActions, selectActionsOf } from './queueSlice';
 import { sendAction } from './sendAction';
 import { amendAction, changeWork, readAction, removalOf } from './workStorage';
 
@@ -90,11 +90,12 @@ const attempt =
 
 function nextAction(state: RootState, lane: Lane): PendingAction | undefined {
   if (!selectSignedIn(state)) return undefined;
-  return Object.values(state.queue.byTicket)
-    .flatMap(sendable)
-    .filter(({ kind }) => (kind === 'attach') === (lane === 'photos'))
-    .sort(inQueueOrder)
-    .find(({ id }) => !state.queue.resting.includes(id));
+  return selectActions(state).find(
+    (action) =>
+      (action.kind === 'attach') === (lane === 'photos') &&
+      !state.queue.resting.includes(action.id) &&
+      sendable(selectActionsOf(state, action.ticketId)).includes(action),
+  );
 }
 
 /** The pass of one lane's loop: sends its actions one at a time, oldest first. */

@@ -4,9 +4,7 @@ import {
   type Notification,
   type PushMessage,
 } from '@rovedesk/core';
-import * as z from 'zod';
-import { backoffMs } from '@/store/loop';
-import { decodeRow, encodeRow } from '@/store/storedFormat';
+import { backoffMs } from '../backoff';
 import type { Services, Unsubscribe } from '../Services';
 import { createSignal } from '../signal';
 import type { PushService, SystemAlerts } from './PushService';
@@ -31,10 +29,10 @@ export function createSocketPush(alerts: SystemAlerts, needs: Needs): PushServic
   const received = createSignal<Notification>();
 
   async function register(): Promise<string> {
-    const saved = decodeRow((await storage.read(TOKEN_KEY)).get(TOKEN_KEY), z.string());
+    const saved = (await storage.read(TOKEN_KEY)).get(TOKEN_KEY);
     if (saved) return saved;
     const pushToken = newId();
-    await storage.write({ [TOKEN_KEY]: encodeRow(pushToken) });
+    await storage.write({ [TOKEN_KEY]: pushToken });
     return pushToken;
   }
 
