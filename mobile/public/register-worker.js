@@ -9,6 +9,14 @@ async function saveLatestRelease() {
   }
 }
 
-addEventListener('load', saveLatestRelease);
-addEventListener('online', saveLatestRelease);
-document.addEventListener('visibilitychange', saveLatestRelease);
+if (isSecureContext) {
+  addEventListener('load', saveLatestRelease);
+  addEventListener('online', saveLatestRelease);
+  document.addEventListener('visibilitychange', saveLatestRelease);
+  // Otherwise a browser that is short of space may evict unsent work.
+  navigator.storage.persist();
+} else {
+  // Browsers give the app its offline storage and locks only on a secure address.
+  document.body.textContent =
+    'Rovedesk needs HTTPS. Open it at an https:// address, or on localhost.';
+}

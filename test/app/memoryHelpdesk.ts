@@ -10,6 +10,7 @@ import {
   type Timeline,
   type User,
 } from '@rovedesk/core';
+import { userRecord } from '../support/records';
 
 export class Refused extends Error {
   constructor(readonly refusal: Omit<Refusal, 'status'> & { status: number }) {
@@ -38,22 +39,8 @@ export function createMemoryHelpdesk() {
   const records = new Map<string, { ticket: Ticket; deleted: boolean } & Timeline>();
 
   function addUser(name: string, details: Partial<User> = {}) {
-    const user: User = {
-      id: randomUUID(),
-      helpdeskId,
-      email: `${name.split(' ')[0]!.toLowerCase()}@example.com`,
-      name,
-      role: 'agent',
-      groupIds: [],
-      active: true,
-      signature: null,
-      notifyNew: true,
-      notifyComments: true,
-      notifyAssign: true,
-      notifyByEmail: true,
-      createdAt: now(),
-      ...details,
-    };
+    const email = `${name.split(' ')[0]!.toLowerCase()}@example.com`;
+    const user = userRecord(randomUUID(), { helpdeskId, email, name, ...details });
     directory.users.push(user);
     return user;
   }

@@ -14,6 +14,7 @@ describe('an e-mail address', () => {
     '"Lee, Ann" <ann@example.com>;',
     'MAILTO:ann@example.com?subject=Hello',
     'Ann <mailto:ann@example.com>',
+    'mailto:ann%40example.com',
     'mailto:ann@example.com?body=Two\nlines',
     'ann@example.com,',
     'ann@example.com ;',
@@ -22,6 +23,13 @@ describe('an e-mail address', () => {
   ])('is found in %j', (typed) => {
     expect(emailField.parse(typed)).toBe('ann@example.com');
   });
+
+  it.each(['Ann <a@example.com>, Bo <b@example.com>', 'a@example.com; b@example.com'])(
+    'is not picked out of the several in %j',
+    (typed) => {
+      expect(problemWith(emailField, typed)).toBe('Enter just one address.');
+    },
+  );
 
   it.each(["o'neil+desk@mail.example.co.uk", 'jörg@müller.example', '王@例子.中国'])(
     'may be %s',

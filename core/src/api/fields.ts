@@ -36,12 +36,14 @@ export const clearable = (
     .transform((value) => value || null)
     .optional();
 
+const unescapeAscii = (text: string): string => text.replace(/%[2-7][\da-f]/gi, decodeURIComponent);
+
 /** The bare address in whatever was typed or pasted, such as `Ann <Ann@Example.com>`. */
 export function normaliseEmail(typed: string): string {
   const text = typed.replace(/\p{Cf}/gu, '').normalize('NFKC');
-  return (/<([^<>]*)>/.exec(text)?.[1] ?? text)
+  return (/^[^<]*<([^<>]*)>[^@]*$/.exec(text)?.[1] ?? text)
     .trim()
-    .replace(/^mailto:\s*([^?]*)[\s\S]*/i, '$1')
+    .replace(/^mailto:\s*([^?]*)[\s\S]*/i, (_, address: string) => unescapeAscii(address))
     .replace(/[,;]$/, '')
     .trimEnd()
     .toLowerCase();
@@ -55,6 +57,10 @@ export const emailField = z
   .overwrite(normaliseEmail)
   .min(1, { error: 'Enter an e-mail address.', abort: true })
   .max(LIMITS.email, { error: `Use at most ${LIMITS.email} characters.`, abort: true })
+  .refine((address) => !/@.+[\s,;].*@/.test(address), {
+    error: 'Enter just one address.',
+    abort: true,
+  })
   .refine((address) => EMAIL.test(address), 'Enter a valid e-mail address, like ann@example.com.');
 
 export const idField = z.guid('Must be a UUID.').toLowerCase();
