@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 import '@/i18n';
@@ -16,6 +17,9 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'DateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// As in the app, where no icon renders before its font is there.
+beforeAll(() => Ionicons.loadFont());
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

@@ -19,7 +19,8 @@ export function OptionPicker<Value extends string | null>({
   return (
     <Picker<string>
       {...picker}
-      aria-label={label}
+      // The native pickers pass on no `aria-label`.
+      accessibilityLabel={label}
       prompt={label}
       selectedValue={value ?? ''}
       onValueChange={(_, index) => {
