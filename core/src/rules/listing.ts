@@ -53,6 +53,13 @@ function searchTextOf(ticket: Ticket): string {
   return text;
 }
 
+export function listOrder({ q = '', sort = 'updated' }: TicketQuery): Order {
+  const { number } = parseSearch(q);
+  const order = ORDERS[sort];
+  if (number === null) return order;
+  return (a, b) => Number(b.number === number) - Number(a.number === number) || order(a, b);
+}
+
 /** The tickets that `GET /tickets` lists for this query, in its order. */
 export function listTickets(
   tickets: readonly Ticket[],
@@ -62,7 +69,6 @@ export function listTickets(
 ): Ticket[] {
   const { words, number } = parseSearch(query.q ?? '');
   const narrowedBy = NARROWING_FIELDS.filter((field) => query[field] !== undefined);
-  const order = ORDERS[query.sort ?? 'updated'];
   return tickets
     .filter(
       (ticket) =>
@@ -73,7 +79,7 @@ export function listTickets(
           ticket.number === number ||
           holdsEveryWord(searchTextOf(ticket), words)),
     )
-    .sort((a, b) => Number(b.number === number) - Number(a.number === number) || order(a, b));
+    .sort(listOrder(query));
 }
 
 /** What `GET /tickets/counts` answers for these tickets. */

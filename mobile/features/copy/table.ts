@@ -26,3 +26,19 @@ export function allRows<Row>(table: Table<Row>): Row[] {
 export function allIds<Row>(table: Table<Row>): string[] {
   return Object.values(table).flatMap((shard) => Object.keys(shard));
 }
+
+export function changedKeys<Value>(
+  before: Record<string, Value> = {},
+  after: Record<string, Value> = {},
+): string[] {
+  if (before === after) return [];
+  return [
+    ...Object.keys(before).filter((key) => !(key in after)),
+    ...Object.keys(after).filter((key) => before[key] !== after[key]),
+  ];
+}
+
+/** The records that were added, replaced or dropped. Only shards that differ are read. */
+export function changedIds<Row>(before: Table<Row>, after: Table<Row>): string[] {
+  return changedKeys(before, after).flatMap((shard) => changedKeys(before[shard], after[shard]));
+}

@@ -3,6 +3,7 @@ import {
   createSlice,
   isDraft,
   original,
+  type Draft,
   type PayloadAction,
 } from '@reduxjs/toolkit';
 import { received } from '@/features/copy/copySlice';
@@ -33,10 +34,11 @@ const emptyQueue = (): QueueState => ({
 
 // These replace a ticket's list and never walk a draft of it: a queue can be thousands long.
 
-function actionsOf(queue: QueueState, ticketId: string): PendingAction[] {
-  const actions = queue.byTicket[ticketId] ?? [];
-  return isDraft(actions) ? (original(actions) ?? actions) : actions;
-}
+const undrafted = <Value>(value: Value): Value =>
+  isDraft(value) ? original(value as Draft<Value>)! : value;
+
+const actionsOf = (queue: QueueState, ticketId: string): PendingAction[] =>
+  undrafted(queue.byTicket[ticketId] ?? []);
 
 function remove(queue: QueueState, { id, ticketId }: { id: string; ticketId: string }): void {
   const rest = actionsOf(queue, ticketId).filter((action) => action.id !== id);
@@ -56,7 +58,7 @@ function put(queue: QueueState, action: PendingAction): void {
 function change(queue: QueueState, { actions = {}, unreadable = {} }: StoredWork): QueueState {
   for (const action of Object.values(actions)) if (action) put(queue, action);
   if (Object.values(actions).includes(null)) {
-    const queued = Object.keys(queue.byTicket).flatMap((ticketId) => actionsOf(queue, ticketId));
+    const queued = Object.values(undrafted(queue.byTicket)).flat();
     for (const action of queued) if (actions[action.id] === null) remove(queue, action);
   }
   for (const [name, row] of Object.entries(unreadable)) {

@@ -1,12 +1,5 @@
 import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
-import {
-  countFilters,
-  countWorkload,
-  type CommandContext,
-  type Ticket,
-  type Workload,
-} from '@rovedesk/core';
-import { selectNow, selectOnline } from '@/features/connection/connectionSlice';
+import { type CommandContext, type Ticket } from '@rovedesk/core';
 import { allRows, rowOf } from '@/features/copy/table';
 import { selectMe, selectUsersById } from '@/features/directory/selectors';
 import { selectActionsOf } from '@/features/queue/queueSlice';
@@ -42,6 +35,14 @@ export function selectOverlay(state: RootState, id: string): Overlay {
 export const selectTicket = (state: RootState, id: string): Ticket | undefined =>
   selectOverlay(state, id).ticket;
 
+/** As lists have it: a ticket that the user sent out of sight is already gone from them. */
+export const selectListedTicket = (state: RootState, id: string): Ticket | undefined =>
+  overlayOnce(
+    rowOf(state.copy.tickets, id),
+    selectActionsOf(state, id),
+    selectCommandContext(state),
+  ).ticket;
+
 export const selectAllTickets = createSelector(
   [
     (state: RootState) => state.copy.tickets,
@@ -56,20 +57,6 @@ export const selectAllTickets = createSelector(
   ],
   LATEST_ONLY,
 );
-
-const selectSavedWorkload = createSelector(
-  [selectAllTickets, selectMe, selectNow],
-  countWorkload,
-  LATEST_ONLY,
-);
-
-/** Open and overdue tickets by assignee: the server's count where the copy lacks some. */
-export function selectWorkload(state: RootState): Workload {
-  const { meta, workload } = state.copy;
-  return (meta.truncated && selectOnline(state) && workload) || selectSavedWorkload(state);
-}
-
-export const selectFilterCounts = createSelector([selectWorkload, selectMe], countFilters);
 
 /** Someone else changed the ticket after this user last had it open. */
 export function selectIsUnseen(state: RootState, id: string): boolean {

@@ -1,14 +1,11 @@
-import { createSelector } from '@reduxjs/toolkit';
-import { listTickets, ticketPageSchema, type TicketQuery } from '@rovedesk/core';
+import { ticketPageSchema, type TicketQuery } from '@rovedesk/core';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { shallowEqual } from 'react-redux';
-import { selectNow, selectOnline } from '@/features/connection/connectionSlice';
+import { selectOnline } from '@/features/connection/connectionSlice';
 import { callForCopy, takeIn } from '@/features/copy/takeIn';
-import { selectMe } from '@/features/directory/selectors';
 import { syncNow } from '@/features/sync/pullChanges';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
-import { LATEST_ONLY, selectAllTickets } from './ticketSelectors';
+import { createListSelector } from './listSelectors';
 
 export const TYPING_PAUSE_MS = 250;
 /** The next page is fetched this many rows before it is needed. */
@@ -42,6 +39,9 @@ const firstPage = (key: string): Paging => ({
   failed: false,
 });
 
+const sameIds = (a: string[], b: string[]): boolean =>
+  a === b || (a.length === b.length && a.every((id, index) => id === b[index]));
+
 function copyHasEveryMatch({ copy: { meta } }: RootState, { filter }: TicketQuery): boolean {
   return filter !== undefined && filter !== 'resolved' && meta.syncedAt !== null && !meta.truncated;
 }
@@ -52,16 +52,8 @@ export function useTicketList(given: TicketQuery): TicketList {
   const queryText = JSON.stringify(given);
   const query = useMemo(() => JSON.parse(queryText) as TicketQuery, [queryText]);
 
-  const selectIds = useMemo(
-    () =>
-      createSelector(
-        [selectAllTickets, selectMe, selectNow],
-        (tickets, me, now) => listTickets(tickets, query, me, now).map(({ id }) => id),
-        LATEST_ONLY,
-      ),
-    [query],
-  );
-  const ids = useAppSelector(selectIds, shallowEqual);
+  const selectIds = useMemo(() => createListSelector(query), [query]);
+  const ids = useAppSelector(selectIds, sameIds);
 
   const asksServer = useAppSelector(
     (state) => selectOnline(state) && !copyHasEveryMatch(state, query),

@@ -9,7 +9,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { selectMe } from '@/features/directory/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
-import { selectFilterCounts } from '../data/ticketSelectors';
+import { selectFilterCounts } from '../data/listSelectors';
 import { appliedNarrowings, withFilter, type ListViewProps } from './listView';
 import { ViewSheet } from './ViewSheet';
 

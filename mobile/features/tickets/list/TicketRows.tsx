@@ -28,6 +28,8 @@ interface Props extends Pick<
 const keyOf = (id: string): string => id;
 // Left on, it would follow a changed ticket to its new place, and hide new ones above the top.
 const NO_ANCHOR = { disabled: true };
+// A phone's default. A browser's is twice this, and each chip or letter renders all those rows.
+const DRAW_DISTANCE = 250;
 
 export function TicketRows({
   list,
@@ -66,6 +68,7 @@ export function TicketRows({
       keyExtractor={keyOf}
       CellRendererComponent={ListCell}
       renderItem={renderRow}
+      drawDistance={DRAW_DISTANCE}
       onViewableItemsChanged={({ viewableItems }) => list.reach(viewableItems.at(-1)?.index ?? 0)}
       maintainVisibleContentPosition={NO_ANCHOR}
       keyboardDismissMode="on-drag"

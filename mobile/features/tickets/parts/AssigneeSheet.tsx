@@ -18,7 +18,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { selectMe, selectUsers } from '@/features/directory/selectors';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
-import { selectWorkload } from '../data/ticketSelectors';
+import { selectWorkload } from '../data/listSelectors';
 
 interface Props {
   /** Given several groups, it offers the people who work in all of them. */
