@@ -15,7 +15,11 @@ export const tab = (page: Page, name: string) => page.getByRole('tab', { name })
 export const shown = (within: Page | Locator, text: string | RegExp) =>
   within.getByText(text).filter({ visible: true });
 
-export async function signIn(page: Page, server: Deployment, { email }: { email: string }) {
+export async function signIn(
+  page: Page,
+  server: Pick<Deployment, 'mailbox'>,
+  { email }: { email: string },
+) {
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Send code').click();
   let code: string | undefined;
