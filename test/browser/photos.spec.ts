@@ -39,6 +39,24 @@ test('a photo of exactly 10 MB is sent, and a larger or broken one is named', as
   });
 });
 
+test('a slow upload shows its progress on the photo, and raises no banner', async ({ page }) => {
+  const noise = { type: 'gaussian', mean: 128, sigma: 60 } as const;
+  const grainy = sharp({
+    create: { width: 1200, height: 900, channels: 3, background: 'grey', noise },
+  });
+  await pickFiles(page, { 'wall.jpg': await grainy.jpeg().toBuffer() });
+  await expect(button(page, 'Remove wall.jpg')).toBeVisible();
+  const devTools = await page.context().newCDPSession(page);
+  const slowLink = { offline: false, latency: 0, downloadThroughput: -1, uploadThroughput: 10_000 };
+  await devTools.send('Network.emulateNetworkConditions', slowLink);
+  await field(page, 'Reply').fill('The wall.');
+  await button(page, 'Send reply').click();
+
+  const progress = page.getByRole('progressbar', { name: 'Uploading wall.jpg' });
+  await expect(progress).toHaveAttribute('aria-valuenow', /^[1-9]\d?$/);
+  await expect(button(page, /waiting to be sent/)).toBeHidden();
+});
+
 /** Which of red and blue is painted at the upper right, and which at the lower left. */
 async function coloursOf(shownPhoto: Locator) {
   const pixels = await sharp(await shownPhoto.screenshot())

@@ -112,6 +112,20 @@ test('a draft on a deleted ticket can still be copied, and then discarded', asyn
   await expect(shown(page, 'Everything is sent.')).toBeVisible();
 });
 
+test('a draft stays within reach on a ticket that was closed', async ({ page, server }) => {
+  await field(page, 'Reply').fill('One more thing.');
+  await server
+    .db()
+    .updateTable('tickets')
+    .set({ status: 'closed', resolvedAt: server.clock.now(), revision: 2 })
+    .execute();
+  await restartOnceSaved(page);
+  await expect(shown(page, 'This ticket is closed and read-only.')).toBeVisible();
+  await button(page, 'Review').click();
+  await expect(shown(page, 'One more thing.')).toBeVisible();
+  await expect(shown(page, "The ticket was closed, so this can't be sent.")).toBeVisible();
+});
+
 test('server errors are told at once, and the fifth offers Retry and Discard', async ({
   page,
   saved,
