@@ -21,13 +21,12 @@ test('processes that start together migrate once', async () => {
 test('a job exists only if its transaction commits', async () => {
   await migrate(processes[0]);
   const job = { name: 'mail_reply', payload: { commentId: 'any' } };
-  for (const end of ['commit', 'rollback']) {
+  for (const [end, jobs] of Object.entries({ rollback: 0, commit: 1 })) {
     const trx = await db.startTransaction().execute();
-    await enqueueJob(trx, { ...job, key: end });
+    await enqueueJob(trx, job);
     await trx[end]().execute();
+    expect((await sql`select from graphile_worker.jobs`.execute(db)).rows).toHaveLength(jobs);
   }
-  const { rows } = await sql`select key from graphile_worker.jobs`.execute(db);
-  expect(rows).toEqual([{ key: 'commit' }]);
 });
 
 test("times are read in UTC whatever the database's own zone", async () => {
