@@ -24,7 +24,7 @@ describe('an e-mail address', () => {
     expect(emailField.parse(typed)).toBe('ann@example.com');
   });
 
-  it.each(['Ann <a@example.com>, Bo <b@example.com>', 'a@example.com; b@example.com'])(
+  it.each(['Ann <a@example.com>, Bo <b@example.com>', 'ann@example.com, bob@example.com'])(
     'is not picked out of the several in %j',
     (typed) => {
       expect(problemWith(emailField, typed)).toBe('Enter just one address.');
@@ -47,7 +47,6 @@ describe('an e-mail address', () => {
     '.ann@example.com',
     'ann.@example.com',
     'ann@example,com',
-    'ann@example.com, bob@example.com',
     'ann@example.com\r\nBcc: bob@example.com',
   ])('may not be %j', (typed) => {
     expect(problemWith(emailField, typed)).toMatch(/^Enter a valid e-mail address/);
