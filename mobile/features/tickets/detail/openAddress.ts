@@ -14,6 +14,6 @@ export const mailAddress = (email: string): string =>
 
 /** Dials the first number in what was typed, without an extension or the 0 of "+44 (0)20". */
 export function callAddress(phone: string): string {
-  const [number = ''] = /\+?\d[\d\s()./\u2010-\u2015-]*/.exec(phone.normalize('NFKC')) ?? [];
+  const [number = ''] = /[+\d][\d\s()./\u2010-\u2015-]*/.exec(phone.normalize('NFKC')) ?? [];
   return `tel:${number.replace('(0)', '').replace(/[^+\d]/g, '')}`;
 }
