@@ -4,13 +4,19 @@ import { space } from '@/theme';
 import { Chip } from './Chip';
 import type { ChoiceProps } from './Choice';
 
+interface Props<Value> extends ChoiceProps<Value, { count?: number }> {
+  /** Shows every chip at once, for a mouse, which can't swipe. */
+  wraps?: boolean;
+}
+
 /** One of several, in a row that scrolls to keep the choice in view. It pads its own ends. */
 export function ChipRow<Value extends string>({
   label,
   options,
   value,
   onChange,
-}: ChoiceProps<Value, { count?: number }>): ReactNode {
+  wraps,
+}: Props<Value>): ReactNode {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(0);
   const [centres, setCentres] = useState<Record<string, number>>({});
@@ -25,12 +31,12 @@ export function ChipRow<Value extends string>({
       ref={scroller}
       role="radiogroup"
       aria-label={label}
-      horizontal
+      horizontal={!wraps}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       style={styles.scroller}
-      contentContainerStyle={styles.row}
+      contentContainerStyle={[styles.row, wraps && styles.wrapping]}
     >
       {options.map(({ value: own, ...chip }) => (
         <Chip
@@ -50,5 +56,6 @@ export function ChipRow<Value extends string>({
 
 const styles = StyleSheet.create({
   scroller: { flexGrow: 0, flexShrink: 0 },
+  wrapping: { flexWrap: 'wrap' },
   row: { flexDirection: 'row', columnGap: space.sm, paddingHorizontal: space.lg },
 });

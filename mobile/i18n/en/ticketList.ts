@@ -1,7 +1,7 @@
 export const ticketList = {
   title: 'Tickets',
   search: 'Search tickets',
-  searchPlaceholder: 'Subject, number or e-mail',
+  searchPlaceholder: 'Subject, # or e-mail',
   refresh: 'Refresh',
   show: 'Show',
   filter: {

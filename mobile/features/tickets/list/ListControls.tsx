@@ -7,6 +7,7 @@ import { ChipRow } from '@/components/ui/ChipRow';
 import { IconButton } from '@/components/ui/IconButton';
 import { SearchBox } from '@/components/ui/SearchBox';
 import { selectMe } from '@/features/directory/selectors';
+import { useIsWide } from '@/hooks/useIsWide';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
 import { selectFilterCounts } from '../data/listSelectors';
@@ -21,6 +22,7 @@ interface Props extends ListViewProps {
 /** A search looks through every ticket, so while there is one, no chip is on. */
 export function ListControls({ view, onChange, search, onSearch }: Props): ReactNode {
   const { t } = useTranslation();
+  const isWide = useIsWide();
   const me = useAppSelector(selectMe);
   const counts = useAppSelector(selectFilterCounts, shallowEqual);
   const [adjusting, setAdjusting] = useState(false);
@@ -47,6 +49,7 @@ export function ListControls({ view, onChange, search, onSearch }: Props): React
         )}
       </View>
       <ChipRow
+        wraps={isWide}
         label={t('ticketList.show')}
         options={filtersFor(me).map((filter) => ({
           value: filter,
