@@ -103,6 +103,9 @@ test.each([
   ['<b>\u202egnp.exe', 'bgnp.jpg'],
   [' .jpg', 'photo.jpg'],
   [`${'😀'.repeat(300)}.jpg`, `${'😀'.repeat(100)}.jpg`],
+  [encodeURIComponent('Zähler 2.jpg'), 'Zähler 2.jpg'],
+  ['..%2Fmeter%0D%0A.jpg', '..meter.jpg'],
+  ['Zähler 100%.jpg', 'Zähler 100%.jpg'],
 ])('the file name %j becomes %j', async (sent, kept) => {
   const { body } = await send(new File([await photoFile()], sent));
   expect(body.fileName).toBe(kept);

@@ -27,8 +27,17 @@ function refuseForm(error: NodeJS.ErrnoException): never {
   throw invalidField('file', `Send one photo in a well-formed multipart form (${error.message}).`);
 }
 
+/** React Native percent-encodes a file's name, which a browser sends as it is. */
+function decodedName(sentName = ''): string {
+  try {
+    return decodeURIComponent(sentName);
+  } catch {
+    return sentName;
+  }
+}
+
 /** The sender's name for the file, made safe to show and to mail, with the ending of what is stored. */
-function jpegName(sentName = ''): string {
+function jpegName(sentName: string): string {
   const stem = sentName.replace(/\.\w{1,5}$/, '').replace(/[\p{C}"*/:<>?\\|]/gu, '');
   return `${Array.from(stem).slice(0, LIMITS.name).join('').trim() || 'photo'}.jpg`;
 }
@@ -47,5 +56,5 @@ export async function readUpload(request: FastifyRequest): Promise<Upload> {
   const { data: fields, error } = newAttachmentSchema.safeParse(Object.fromEntries(texts));
   const [issue] = error?.issues ?? [];
   if (issue) throw invalidField(issue.path.join('.'), issue.message);
-  return { ...fields, fileName: jpegName(file.filename), path: file.filepath };
+  return { ...fields, fileName: jpegName(decodedName(file.filename)), path: file.filepath };
 }
