@@ -40,3 +40,17 @@ it('reports a write that failed', async () => {
   AsyncStorage.multiSet.mockRejectedValueOnce(new Error('database or disk is full'));
   await expect(storage.write({ action: 'hello' })).rejects.toThrow('full');
 });
+
+it('keeps the draft, and no action, when iOS fails after changing its rows in memory', async () => {
+  await storage.write({ draft: 'hello' });
+  const setInMemory = AsyncStorage.multiSet.getMockImplementation();
+  async function failToReachDisk(pairs) {
+    await setInMemory(pairs);
+    throw new Error('Failed to write manifest file.');
+  }
+  AsyncStorage.multiSet
+    .mockImplementationOnce(failToReachDisk)
+    .mockImplementationOnce(failToReachDisk);
+  await expect(storage.write({ action: 'hello', draft: null })).rejects.toThrow('manifest');
+  expect(await storage.read('')).toEqual(new Map([['draft', 'hello']]));
+});

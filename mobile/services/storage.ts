@@ -18,6 +18,18 @@ const storedKeys = async (prefix: string): Promise<string[]> =>
 
 const isFirstPart = (key: string): boolean => !key.includes(PART_MARK);
 
+/** A write that fails on iOS stays half done in memory, and the next one takes that to the disk. */
+async function setAllOrNone(parts: Map<string, string>): Promise<void> {
+  const before = await AsyncStorage.multiGet([...parts.keys()]);
+  try {
+    await AsyncStorage.multiSet([...parts]);
+  } catch (error) {
+    const restored = before.map(([key, value]) => [key, value ?? ''] as const);
+    await AsyncStorage.multiSet(restored).catch(() => undefined);
+    throw error;
+  }
+}
+
 export const storage: KeyValueStorage = {
   keys: async (prefix) => (await storedKeys(prefix)).filter(isFirstPart),
 
@@ -46,7 +58,7 @@ export const storage: KeyValueStorage = {
       if (value) split(value).forEach((part, index) => parts.set(partKey(key, index), part));
     }
     if (parts.size === 0) return;
-    await AsyncStorage.multiSet([...parts]);
+    await setAllOrNone(parts);
     const emptied = [...parts.keys()].filter((key) => !parts.get(key));
     if (emptied.length > 0) await AsyncStorage.multiRemove(emptied).catch(() => undefined);
   },
