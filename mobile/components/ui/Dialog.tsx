@@ -19,6 +19,8 @@ export interface DialogProps {
   onClose: () => void;
   danger?: boolean;
   busy?: boolean;
+  /** Another dialog that opens on top of this one. */
+  dialog?: ReactNode;
   children?: ReactNode;
 }
 
@@ -33,13 +35,14 @@ export function Dialog({
   onClose,
   danger,
   busy,
+  dialog,
   children,
 }: DialogProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={title} onClose={onClose}>
+    <Overlay label={title} onClose={onClose} dialog={dialog}>
       <View style={[styles.centre, { marginTop: insets.top, marginBottom: insets.bottom }]}>
         <View style={styles.dialog}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>

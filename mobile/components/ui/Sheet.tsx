@@ -6,6 +6,7 @@ import { useGestureViews } from '@/components/gestures/GestureRoot';
 import { radius, size, space, themedStyles } from '@/theme';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
+import { Spinner } from './Spinner';
 import { Text } from './Text';
 import { useDiscardGuard } from './useDiscardGuard';
 
@@ -21,6 +22,8 @@ interface Props {
   padded?: boolean;
   /** It holds unsaved input, so closing it asks first. */
   dirty?: boolean;
+  /** A dialog that opens on top of the sheet. */
+  dialog?: ReactNode;
   children: ReactNode;
 }
 
@@ -36,6 +39,7 @@ export function Sheet({
   pinned,
   padded,
   dirty = false,
+  dialog,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -44,10 +48,16 @@ export function Sheet({
   const { width } = useWindowDimensions();
   const { close, question } = useDiscardGuard(dirty, onClose);
   const views = useGestureViews();
-  if (!views) return null;
+  if (!views) {
+    return (
+      <Overlay label={title} onClose={close}>
+        <Spinner />
+      </Overlay>
+    );
+  }
   const { BottomSheet, BottomSheetScrollView } = views;
   return (
-    <Overlay label={title} onClose={close}>
+    <Overlay label={title} onClose={close} dialog={question || dialog}>
       <BottomSheet
         enablePanDownToClose={!dirty}
         onClose={onClose}
@@ -94,7 +104,6 @@ export function Sheet({
           </View>
         </BottomSheetScrollView>
       </BottomSheet>
-      {question}
     </Overlay>
   );
 }

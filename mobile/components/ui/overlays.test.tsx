@@ -1,12 +1,16 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { Modal, View } from 'react-native';
+import { Modal, Platform, View } from 'react-native';
 import { Dialog } from './Dialog';
 import { Sheet } from './Sheet';
 import { showToast, ToastHost } from './Toast';
 
 jest.useFakeTimers();
 
-const pressSystemBack = () => fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
+// An iPhone has no back button. Its screen reader has a gesture for it.
+const pressSystemBack = () =>
+  Platform.OS === 'ios'
+    ? fireEvent(screen.getAllByRole('heading').at(-1), 'accessibilityEscape')
+    : fireEvent(screen.UNSAFE_getAllByType(Modal).at(-1), 'requestClose');
 
 test("the system's back button closes a sheet, and asks first if that would lose input", () => {
   // The sheet warns that its scroll view has no native handle, which is true under Jest.

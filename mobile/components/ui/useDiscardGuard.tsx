@@ -4,7 +4,7 @@ import { Dialog } from './Dialog';
 
 interface Guard {
   close: () => void;
-  /** Render this inside the sheet or dialog that it guards. */
+  /** Pass this as the `dialog` of the sheet or dialog that it guards. */
   question: ReactNode;
 }
 

@@ -33,20 +33,15 @@ export function SavedRepliesSheet({ typed, onInsert, onClose }: Props): ReactNod
   const matches = replies
     .filter(({ title, body }) => holdsEveryWord(foldText(`${title} ${body}`), words))
     .sort((a, b) => a.title.localeCompare(b.title));
-  const searchLabel = t('savedReplies.search');
 
   return (
     <Sheet
       title={t('savedReplies.title')}
       onClose={onClose}
+      dialog={edited && <SavedReplyDialog reply={edited} onClose={() => setEdited(undefined)} />}
       pinned={
         searchable && (
-          <SearchBox
-            label={searchLabel}
-            placeholder={searchLabel}
-            value={search}
-            onChangeText={setSearch}
-          />
+          <SearchBox label={t('savedReplies.search')} value={search} onChangeText={setSearch} />
         )
       }
     >
@@ -81,7 +76,6 @@ export function SavedRepliesSheet({ typed, onInsert, onClose }: Props): ReactNod
           hint={search ? undefined : t('savedReplies.emptyHint')}
         />
       )}
-      {edited && <SavedReplyDialog reply={edited} onClose={() => setEdited(undefined)} />}
     </Sheet>
   );
 }

@@ -44,6 +44,18 @@ export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props)
     if (await send(changeDirectory({ url, ...request }))) onClose();
   }
 
+  const deleteQuestion = deleting && (
+    <Dialog
+      danger
+      icon="trash-outline"
+      title={t('savedReplies.deleteTitle')}
+      message={t('savedReplies.deleteMessage')}
+      confirmLabel={t('common.delete')}
+      onConfirm={() => change({ method: 'DELETE' })}
+      onClose={() => setDeleting(false)}
+    />
+  );
+
   return (
     <Dialog
       icon="chatbox-ellipses-outline"
@@ -52,6 +64,7 @@ export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props)
       busy={busy}
       onConfirm={handleSubmit((data) => change({ method: id ? 'PATCH' : 'POST', data }))}
       onClose={guard.close}
+      dialog={deleteQuestion || guard.question}
     >
       {error && <Notice tone="danger" text={error} />}
       {!online && (
@@ -77,18 +90,6 @@ export function SavedReplyDialog({ reply: { id, title, body }, onClose }: Props)
           onPress={() => setDeleting(true)}
         />
       )}
-      {deleting && (
-        <Dialog
-          danger
-          icon="trash-outline"
-          title={t('savedReplies.deleteTitle')}
-          message={t('savedReplies.deleteMessage')}
-          confirmLabel={t('common.delete')}
-          onConfirm={() => change({ method: 'DELETE' })}
-          onClose={() => setDeleting(false)}
-        />
-      )}
-      {guard.question}
     </Dialog>
   );
 }

@@ -27,7 +27,18 @@ export function MemberSheet({ user, onClose }: { user: User; onClose: () => void
   }
 
   return (
-    <Sheet padded title={user.name} subtitle={user.email} dirty={dirty} onClose={onClose}>
+    <Sheet
+      padded
+      title={user.name}
+      subtitle={user.email}
+      dirty={dirty}
+      onClose={onClose}
+      dialog={
+        deactivating && (
+          <DeactivateDialog user={user} onClose={() => setDeactivating(false)} onDone={onClose} />
+        )
+      }
+    >
       <RoleField
         value={changes.role ?? user.role}
         onChange={(role) => setChanges({ ...changes, role })}
@@ -45,9 +56,6 @@ export function MemberSheet({ user, onClose }: { user: User; onClose: () => void
         label={t('team.deactivate')}
         onPress={() => setDeactivating(true)}
       />
-      {deactivating && (
-        <DeactivateDialog user={user} onClose={() => setDeactivating(false)} onDone={onClose} />
-      )}
     </Sheet>
   );
 }

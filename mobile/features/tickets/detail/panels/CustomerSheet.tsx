@@ -28,7 +28,16 @@ export function CustomerSheet({ ticket, editable, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={customerLabel(ticket.customer)} onClose={onClose}>
+    <Sheet
+      title={customerLabel(ticket.customer)}
+      onClose={onClose}
+      dialog={
+        <>
+          {dialog === 'contact' && <ContactDialog ticket={ticket} onClose={closeDialog} />}
+          {dialog === 'address' && <AddressDialog ticket={ticket} onClose={closeDialog} />}
+        </>
+      }
+    >
       <ListRow
         divided
         role="link"
@@ -64,8 +73,6 @@ export function CustomerSheet({ ticket, editable, onClose }: Props): ReactNode {
         </>
       )}
       <OtherTickets ticket={ticket} onOpen={openOther} />
-      {dialog === 'contact' && <ContactDialog ticket={ticket} onClose={closeDialog} />}
-      {dialog === 'address' && <AddressDialog ticket={ticket} onClose={closeDialog} />}
     </Sheet>
   );
 }

@@ -44,9 +44,9 @@ export function EditDialog<Values extends FieldValues, Parsed>({
       busy={isSubmitting}
       onConfirm={save}
       onClose={guard.close}
+      dialog={guard.question}
     >
       {children}
-      {guard.question}
     </Dialog>
   );
 }

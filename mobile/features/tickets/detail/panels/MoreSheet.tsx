@@ -40,8 +40,23 @@ export function MoreSheet({ ticket, editable, onClose, onDeleted }: Props): Reac
     onDeleted();
   }
 
+  const dialogs = {
+    subject: <SubjectDialog ticket={ticket} onClose={onClose} />,
+    delete: (
+      <Dialog
+        danger
+        icon="trash-outline"
+        title={t('ticketDetail.delete.title')}
+        message={t('ticketDetail.delete.message')}
+        confirmLabel={t('common.delete')}
+        onConfirm={remove}
+        onClose={onClose}
+      />
+    ),
+  };
+
   return (
-    <Sheet title={ticketLabel(ticket)} onClose={onClose}>
+    <Sheet title={ticketLabel(ticket)} onClose={onClose} dialog={dialog && dialogs[dialog]}>
       {editable && (
         <ListRow
           divided
@@ -58,18 +73,6 @@ export function MoreSheet({ ticket, editable, onClose, onDeleted }: Props): Reac
           icon="trash-outline"
           label={t('ticketDetail.delete.label')}
           onPress={() => setDialog('delete')}
-        />
-      )}
-      {dialog === 'subject' && <SubjectDialog ticket={ticket} onClose={onClose} />}
-      {dialog === 'delete' && (
-        <Dialog
-          danger
-          icon="trash-outline"
-          title={t('ticketDetail.delete.title')}
-          message={t('ticketDetail.delete.message')}
-          confirmLabel={t('common.delete')}
-          onConfirm={remove}
-          onClose={onClose}
         />
       )}
     </Sheet>

@@ -39,9 +39,12 @@ export function StatusSheet({ ticket, onPick, onClose }: Props): ReactNode {
   }
 
   return (
-    <Sheet title={label} onClose={onClose}>
+    <Sheet
+      title={label}
+      onClose={onClose}
+      dialog={resolving && <ResolveDialog tickets={[ticket]} onClose={onClose} />}
+    >
       <OptionList<Status> label={label} options={options} value={ticket.status} onChange={pick} />
-      {resolving && <ResolveDialog tickets={[ticket]} onClose={onClose} />}
     </Sheet>
   );
 }
