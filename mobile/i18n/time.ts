@@ -8,6 +8,8 @@ const CLOCK = { hour: 'numeric', minute: '2-digit' } as const;
 
 export const phoneTimeZone = (): string => getCalendars()[0].timeZone ?? 'UTC';
 
+export const zoneLabel = (timeZone: string): string => timeZone.replaceAll('_', ' ');
+
 // Making a formatter costs far more than using one.
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

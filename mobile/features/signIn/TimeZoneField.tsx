@@ -5,7 +5,7 @@ import { SearchBox } from '@/components/ui/SearchBox';
 import { Sheet } from '@/components/ui/Sheet';
 import { Spinner } from '@/components/ui/Spinner';
 import { Touchable } from '@/components/ui/Touchable';
-import { zoneLabel } from './zoneLabel';
+import { zoneLabel } from '@/i18n/time';
 
 // A helpdesk needs the world's zones once in its life.
 const TimeZoneList = lazy(() => import('./TimeZoneList'));

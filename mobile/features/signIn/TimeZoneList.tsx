@@ -3,7 +3,7 @@ import { rawTimeZones } from '@vvo/tzdb';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OptionList } from '@/components/ui/OptionList';
-import { zoneLabel } from './zoneLabel';
+import { zoneLabel } from '@/i18n/time';
 
 const ZONES = rawTimeZones
   .map((zone) => ({

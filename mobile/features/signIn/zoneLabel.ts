@@ -1,1 +1,0 @@
-export const zoneLabel = (timeZone: string): string => timeZone.replaceAll('_', ' ');
