@@ -3,12 +3,14 @@ import { codeRequestSchema } from '@rovedesk/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { FormTextField } from '@/components/ui/FormTextField';
 import { Notice } from '@/components/ui/Notice';
 import { EMAIL_INPUT } from '@/components/ui/TextField';
 import { requestCode } from '@/features/session/signIn';
 import { useRequest } from '@/hooks/useRequest';
+import { useServices } from '@/services/ServicesContext';
 import { useAppSelector } from '@/store/hooks';
 import { Welcome } from './Welcome';
 
@@ -19,6 +21,8 @@ interface Props {
 export function EmailStep({ onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const wasDisabled = useAppSelector((state) => state.session.signOutReason === 'disabled');
+  // Only the web app has an origin of its own to call.
+  const hasServer = useServices().apiUrl !== '' || Platform.OS === 'web';
   const { send, busy, error } = useRequest();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(codeRequestSchema),
@@ -42,7 +46,11 @@ export function EmailStep({ onSent }: Props): ReactNode {
         onSubmitEditing={() => submit()}
       />
       {problem && <Notice tone="danger" text={problem} />}
-      <Button label={t('signIn.sendCode')} busy={busy} onPress={submit} />
+      {hasServer ? (
+        <Button label={t('signIn.sendCode')} busy={busy} onPress={submit} />
+      ) : (
+        <Notice tone="danger" text={t('signIn.noServer')} />
+      )}
     </Welcome>
   );
 }

@@ -6,6 +6,8 @@ export const signIn = {
   emailExample: 'you@company.com',
   sendCode: 'Send code',
   disabled: 'Account disabled.',
+  noServer:
+    "This app was built without its server's address. Ask your admin to build it with ROVEDESK_API_URL set.",
   codeTitle: 'Check your e-mail',
   codeIntro: 'We sent a six-digit code to {{email}}. It works for ten minutes.',
   code: 'Six-digit code',
