@@ -3,7 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { GestureRoot } from '@/components/gestures/GestureRoot';
+import { GestureRoot, preloadGestureViews } from '@/components/gestures/GestureRoot';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { KeyboardProvider } from '@/components/layout/keyboard';
 import { ToastHost } from '@/components/ui/Toast';
@@ -40,7 +40,9 @@ function ThemedApp(): ReactNode {
   const ready = useFontsReady() && status !== 'loading';
 
   useEffect(() => {
-    if (ready) SplashScreen.hide();
+    if (!ready) return;
+    SplashScreen.hide();
+    preloadGestureViews();
   }, [ready]);
 
   if (!ready) return null;

@@ -6,6 +6,8 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+const COUNT = new Intl.NumberFormat();
+
 interface Props extends Pick<ViewProps, 'onLayout' | 'aria-label'> {
   label: string;
   onPress: () => void;
@@ -46,7 +48,7 @@ export function Chip({
         </Text>
         {count !== undefined && (
           <Text variant="small" color={selected ? 'onPrimary' : 'textMuted'}>
-            {count.toLocaleString()}
+            {COUNT.format(count)}
           </Text>
         )}
         {trailingIcon && <Icon name={trailingIcon} size={16} color={ink} />}

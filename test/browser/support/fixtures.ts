@@ -4,7 +4,8 @@ import { createHelpdesk } from '../../support/helpdesk';
 import { signIn } from './steps';
 
 /** Chromium logs these itself, for every refusal and every request made offline. */
-const NETWORK_NOISE = /Failed to load resource|WebSocket connection to|fetching the script/;
+const NETWORK_NOISE =
+  /Failed to load resource|WebSocket connection to|fetching the script|blocked by Playwright/;
 
 async function createTeam(server: Deployment) {
   const helpdesk = await createHelpdesk(server.db());
