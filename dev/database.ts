@@ -1,6 +1,6 @@
 import pg from 'pg';
 
-export const SERVER_URL =
+const SERVER_URL =
   process.env.DATABASE_URL?.trim() || 'postgres://postgres:postgres@localhost:5432';
 
 const EXAMPLE = 'like postgres://user:password@localhost:5432';

@@ -15,7 +15,7 @@ export interface ReceivedMail extends ParsedMail {
 const REFUSAL_CODES = { forGood: 550, forNow: 451 };
 const WAIT_LIMIT_MS = 30_000;
 
-export interface Mailbox {
+interface Mailbox {
   /** What to give the server as SMTP_URL. */
   url: string;
   messages: ReceivedMail[];

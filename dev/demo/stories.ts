@@ -1,5 +1,5 @@
 /** A request, the first reply and how it ended. `@` stands for one of the customer's sites. */
-export type Story = [subject: string, description: string, reply: string, resolution: string];
+type Story = [subject: string, description: string, reply: string, resolution: string];
 
 export const CUSTOMERS = [
   ['Hannah Müller', 'hannah.mueller', 'Mill Lane'],

@@ -5,7 +5,7 @@ import { useAppDispatch } from '@/store/hooks';
 import type { AsyncThunk } from '@/store/types';
 import { failureText } from './useAttempt';
 
-export interface Request {
+interface Request {
   /** Says whether the thunk worked. A second call while one is running does nothing. */
   send: (thunk: AsyncThunk<unknown>) => Promise<boolean>;
   busy: boolean;

@@ -26,8 +26,6 @@ export function openTicket(ticketId: string): void {
   openWaitingTicket();
 }
 
-export const useOpenTicket = (): typeof openTicket => openTicket;
-
 export const TicketBesideList = createContext<string | undefined>(undefined);
 
 export const useOpenTicketId = (): string | undefined => use(TicketBesideList);

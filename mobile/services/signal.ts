@@ -1,6 +1,6 @@
 import type { Unsubscribe } from './Services';
 
-export interface Signal<Value> {
+interface Signal<Value> {
   emit: (value: Value) => void;
   subscribe: (handler: (value: Value) => void) => Unsubscribe;
 }

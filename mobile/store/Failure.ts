@@ -1,6 +1,6 @@
 import type { ApiErrorBody } from '@rovedesk/core';
 
-export type FailureKind =
+type FailureKind =
   /** No answer, or one that isn't from our server. */
   | 'unreachable'
   /** A 5xx. */

@@ -1,4 +1,4 @@
-export interface ColorPair {
+interface ColorPair {
   fill: string;
   text: string;
 }

@@ -14,7 +14,7 @@ import { serveWebApp } from './web/webApp';
 /** How long requests under way get to finish at a stop. A phone sends a cut one again. */
 const GRACE_MS = 8_000;
 
-export interface RunningServer {
+interface RunningServer {
   db: Db;
   close: () => Promise<void>;
 }

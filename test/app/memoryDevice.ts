@@ -16,7 +16,7 @@ export function createDisk() {
     tray: createAlertTray(),
   };
 }
-export type Disk = ReturnType<typeof createDisk>;
+type Disk = ReturnType<typeof createDisk>;
 
 function storageOn(disk: Disk): KeyValueStorage {
   const under = (prefix: string) => [...disk.rows].filter(([key]) => key.startsWith(prefix));

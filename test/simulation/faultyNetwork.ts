@@ -4,7 +4,7 @@ import type { AxiosAdapter } from 'axios';
 import type { Dice } from './dice';
 import { toWire, type World } from './world';
 
-export interface Link {
+interface Link {
   offline: boolean;
   /** False drops the Idempotency-Key from every request. */
   idempotency: boolean;

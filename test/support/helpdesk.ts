@@ -46,5 +46,3 @@ export async function createHelpdesk(db: Db, clock = systemClock) {
   const admin = await addUser({ name: 'Ada Admin', role: 'admin' });
   return { helpdesk, admin, addUser, addGroup, addEntry, signIn };
 }
-
-export type TestHelpdesk = Awaited<ReturnType<typeof createHelpdesk>>;

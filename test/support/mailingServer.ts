@@ -21,5 +21,3 @@ export async function createMailingServer() {
     close: () => Promise.all([server.close(), mailbox.close()]),
   };
 }
-
-export type MailingServer = Awaited<ReturnType<typeof createMailingServer>>;

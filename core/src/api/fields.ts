@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import { LIMITS } from '../limits';
 
-export function codePointLength(text: string): number {
+function codePointLength(text: string): number {
   return Array.from(text).length;
 }
 

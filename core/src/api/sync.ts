@@ -56,4 +56,3 @@ export const timelinesReplySchema = z.object({
   items: z.array(ticketDetailSchema),
   removed: z.array(removalSchema),
 });
-export type TimelinesReply = z.infer<typeof timelinesReplySchema>;

@@ -100,7 +100,7 @@ export function openCountOf(workload: Workload, assigneeId: string | null): numb
   return workload.find((load) => load.assigneeId === assigneeId)?.open ?? 0;
 }
 
-export type FilterCounts = Record<Exclude<Filter, 'resolved'>, number>;
+type FilterCounts = Record<Exclude<Filter, 'resolved'>, number>;
 
 export function countFilters(workload: Workload, viewer: Viewer): FilterCounts {
   return {

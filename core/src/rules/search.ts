@@ -44,7 +44,7 @@ export function customerSearchText({ email, name, phone }: Customer): string {
   return foldText(`${email} ${name ?? ''} ${digitsOf(phone ?? '')}`);
 }
 
-export interface Search {
+interface Search {
   /** A match holds every one of these. Empty for a blank search. */
   words: string[];
   /** The ticket that `12` or `#12` names, which comes before the other matches. */

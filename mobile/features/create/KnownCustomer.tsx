@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { selectActionsOf } from '@/features/queue/queueSlice';
 import { selectAllTickets } from '@/features/tickets/data/ticketSelectors';
 import { CompactTicketRow } from '@/features/tickets/parts/CompactTicketRow';
-import { useOpenTicket } from '@/navigation/openTicket';
+import { openTicket } from '@/navigation/openTicket';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/types';
 import { radius, space, themedStyles } from '@/theme';
@@ -31,7 +31,6 @@ const selectOpenTicketIds = (state: RootState, email: string): string[] =>
 export function KnownCustomer({ customer }: { customer: Customer }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const openTicket = useOpenTicket();
   const ids = useAppSelector((state) => selectOpenTicketIds(state, customer.email), shallowEqual);
   return (
     <View role="group" aria-label={t('create.existing')} style={styles.card}>

@@ -24,7 +24,7 @@ export const resolutionDraftKey = (ticketIds: readonly string[]): string =>
 export const editDraftKey = (actionId: string): string => `edit/${actionId}`;
 
 const draftKindSchema = z.enum(['create', 'reply', 'note', 'resolution', 'edit']).catch('edit');
-export type DraftKind = z.infer<typeof draftKindSchema>;
+type DraftKind = z.infer<typeof draftKindSchema>;
 
 /** `ownerId` is an action's id for an edit, and otherwise a ticket's. */
 export function parseDraftKey(key: string): { kind: DraftKind; ownerId: string | undefined } {

@@ -1,7 +1,7 @@
 import type { PendingAction } from './pendingAction';
 
 /** Whether the later actions on its ticket must wait for this one. */
-export function holdsBack({ kind, failure }: PendingAction): boolean {
+function holdsBack({ kind, failure }: PendingAction): boolean {
   if (kind === 'attach') return false;
   return kind === 'create' || kind === 'comment' || failure?.cause !== 'refused';
 }

@@ -26,8 +26,7 @@ export const workChanged = createAction<StoredWork>('work/changed');
 export const workPrefix = ({ helpdesk, user }: Account): string =>
   `work/${helpdesk.id}/${user.id}/`;
 
-export const actionKey = (account: Account, id: string): string =>
-  workPrefix(account) + ACTION + id;
+const actionKey = (account: Account, id: string): string => workPrefix(account) + ACTION + id;
 
 /** A row without text is one that was removed. */
 export function decodeWork(

@@ -6,7 +6,7 @@ import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import { photosOf, type PendingAction } from '@/features/queue/pendingAction';
 import { selectTicket } from '@/features/tickets/data/ticketSelectors';
 import { formatAgo } from '@/i18n/time';
-import { useOpenTicket } from '@/navigation/openTicket';
+import { openTicket } from '@/navigation/openTicket';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
 import { ActionState } from './ActionState';
@@ -28,7 +28,6 @@ const ICONS: Record<PendingAction['kind'], IconName> = {
 
 export function ActionCard({ action }: { action: PendingAction }): ReactNode {
   const describe = useDescribeAction();
-  const openTicket = useOpenTicket();
   const now = useAppSelector(selectNow);
   const ticket = useAppSelector((state) => selectTicket(state, action.ticketId));
   const isNote = action.kind === 'comment' && action.payload.isPrivate;

@@ -7,7 +7,7 @@ import { selectDraft } from '@/features/drafts/draftsSlice';
 import { discardDraft } from '@/features/drafts/editDraft';
 import { PhotoStrip } from '@/features/photos/PhotoStrip';
 import { selectTicket } from '@/features/tickets/data/ticketSelectors';
-import { useOpenTicket } from '@/navigation/openTicket';
+import { openTicket } from '@/navigation/openTicket';
 import { useAppSelector } from '@/store/hooks';
 import { draftText } from './actionText';
 import { ButtonRow } from './ButtonRow';
@@ -20,7 +20,6 @@ import { WorkCard } from './WorkCard';
 export function DraftCard({ draftKey }: { draftKey: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTicket = useOpenTicket();
   const { kind, ownerId } = parseDraftKey(draftKey);
   const { values, photos } = useAppSelector((state) => selectDraft(state, draftKey));
   const ticket = useAppSelector((state) => (ownerId ? selectTicket(state, ownerId) : undefined));

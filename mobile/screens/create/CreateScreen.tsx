@@ -8,13 +8,12 @@ import { NEW_TICKET_DRAFT } from '@/features/drafts/draft';
 import { discardDraft } from '@/features/drafts/editDraft';
 import { createTicket } from '@/features/tickets/data/ticketActions';
 import { DiscardDialog } from '@/features/unsent/DiscardDialog';
-import { useOpenTicket } from '@/navigation/openTicket';
+import { openTicket } from '@/navigation/openTicket';
 import { useAppSelector } from '@/store/hooks';
 import type { AsyncThunk } from '@/store/types';
 
 export function CreateScreen(): ReactNode {
   const { t } = useTranslation();
-  const openTicket = useOpenTicket();
   const hasDraft = useAppSelector((state) => NEW_TICKET_DRAFT in state.drafts);
   const [discarding, setDiscarding] = useState(false);
 

@@ -29,12 +29,6 @@ export function assertVisible(viewer: Viewer, ticket: Ticket | undefined): asser
   if (!canSee(viewer, ticket)) throw new ApiError(REFUSALS.hidden);
 }
 
-export async function requireVisibleTicket(db: Db, viewer: Viewer, id: string): Promise<Ticket> {
-  const ticket = await findTicket(db, id);
-  assertVisible(viewer, ticket);
-  return ticket;
-}
-
 export function asSeenBy<Seen extends Ticket>(viewer: Viewer, ticket: Seen): Seen | Removal {
   const { id, revision } = ticket;
   return canSee(viewer, ticket) ? ticket : { id, revision, removed: 'hidden' };

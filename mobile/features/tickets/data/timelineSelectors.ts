@@ -19,7 +19,7 @@ export type TimelineEntry =
   /** An unsent action with no effect to show, such as one that was refused. */
   | { kind: 'action'; id: string; createdAt: string; action: PendingAction };
 
-export interface TimelineView {
+interface TimelineView {
   /** Oldest first, with unsent work last. */
   entries: TimelineEntry[];
   /** The photos that belong to the description. */

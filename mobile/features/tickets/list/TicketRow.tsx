@@ -10,7 +10,7 @@ import { RowFace } from './RowFace';
 import { spokenRow, useRowFacts } from './rowFacts';
 import { TakeButton } from './TakeButton';
 
-export interface RowHandlers {
+interface RowHandlers {
   onOpen: (id: string) => void;
   onToggle: (id: string) => void;
   onTake: (id: string) => void;

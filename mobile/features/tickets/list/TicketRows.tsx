@@ -8,7 +8,7 @@ import {
 import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from '@/components/layout/ListCell';
-import { useOpenTicket, useOpenTicketId } from '@/navigation/openTicket';
+import { openTicket, useOpenTicketId } from '@/navigation/openTicket';
 import { space } from '@/theme';
 import type { TicketList } from '../data/useTicketList';
 import { useTake } from '../parts/useTake';
@@ -38,7 +38,6 @@ export function TicketRows({
   ...slots
 }: Props): ReactNode {
   const rows = useRef<FlashListRef<string>>(null);
-  const open = useOpenTicket();
   const openId = useOpenTicketId();
   const take = useTake();
 
@@ -51,12 +50,12 @@ export function TicketRows({
         id={id}
         checked={selected?.has(id)}
         current={id === openId}
-        onOpen={open}
+        onOpen={openTicket}
         onToggle={toggle}
         onTake={take}
       />
     ),
-    [selected, openId, open, toggle, take],
+    [selected, openId, toggle, take],
   );
 
   return (

@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow } from '@/components/ui/ListRow';
 import { Sheet } from '@/components/ui/Sheet';
-import { useOpenTicket } from '@/navigation/openTicket';
+import { openTicket } from '@/navigation/openTicket';
 import { callAddress, mailAddress, openAddress } from '../openAddress';
 import { AddressDialog } from './AddressDialog';
 import { ContactDialog } from './ContactDialog';
@@ -17,7 +17,6 @@ interface Props {
 
 export function CustomerSheet({ ticket, editable, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const openTicket = useOpenTicket();
   const [dialog, setDialog] = useState<'contact' | 'address'>();
   const { email, phone } = ticket.customer;
   const closeDialog = (): void => setDialog(undefined);
