@@ -1,5 +1,5 @@
 import { normaliseEmail } from '../api/fields';
-import type { Customer } from '../api/people';
+import type { Customer, User } from '../api/people';
 import type { Ticket } from '../api/tickets';
 
 // Letters that people type in a plain form, and that Unicode does not decompose.
@@ -66,4 +66,9 @@ export function parseCustomerSearch(typed: string): string[] {
 
 export function holdsEveryWord(searchText: string, words: readonly string[]): boolean {
   return words.every((word) => searchText.includes(word));
+}
+
+export function searchUsers(users: readonly User[], typed: string): User[] {
+  const { words } = parseSearch(typed);
+  return users.filter(({ name, email }) => holdsEveryWord(foldText(`${name} ${email}`), words));
 }

@@ -1,4 +1,4 @@
-import { foldText, holdsEveryWord, parseSearch, type User } from '@rovedesk/core';
+import { searchUsers, type User } from '@rovedesk/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
@@ -20,10 +20,7 @@ export function TeamScreen({ navigation }: StackProps<'Team'>): ReactNode {
   const [search, setSearch] = useState('');
   const [inviting, setInviting] = useState(false);
   const [selected, select] = useState<User | null>(null);
-  const { words } = parseSearch(search);
-  const found = users.filter(({ name, email }) =>
-    holdsEveryWord(foldText(`${name} ${email}`), words),
-  );
+  const found = searchUsers(users, search);
 
   return (
     <Screen

@@ -1,10 +1,4 @@
-import {
-  assignableUsers,
-  foldText,
-  holdsEveryWord,
-  openCountOf,
-  parseSearch,
-} from '@rovedesk/core';
+import { assignableUsers, openCountOf, searchUsers } from '@rovedesk/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -39,15 +33,12 @@ export function AssigneeSheet({ groupId, value, onPick, onClose }: Props): React
 
   const groupIds = [groupId].flat();
   const people = groupIds.reduce(assignableUsers, assignableUsers(users, null));
-  const { words } = parseSearch(typed);
-  const options = people
-    .filter(({ name, email }) => holdsEveryWord(foldText(`${name} ${email}`), words))
-    .map(({ id, name }) => ({
-      value: id,
-      label: id === me.id ? t('tickets.assign.you', { name }) : name,
-      detail: t('tickets.load.open', { count: openCountOf(workload, id) }),
-      leading: <Avatar name={name} />,
-    }));
+  const options = searchUsers(people, typed).map(({ id, name }) => ({
+    value: id,
+    label: id === me.id ? t('tickets.assign.you', { name }) : name,
+    detail: t('tickets.load.open', { count: openCountOf(workload, id) }),
+    leading: <Avatar name={name} />,
+  }));
 
   function pick(assigneeId: string | null): void {
     onClose();
