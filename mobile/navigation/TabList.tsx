@@ -48,22 +48,7 @@ export function TabList({ current, onSelect, atSide }: Props): ReactNode {
             }}
             style={atSide ? [styles.sideTab, selected && styles.selected] : styles.bottomTab}
           >
-            <View>
-              <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
-              {count > 0 && (
-                <View style={styles.count}>
-                  <Text
-                    variant="badge"
-                    color="onDanger"
-                    centered
-                    allowFontScaling={false}
-                    style={styles.countText}
-                  >
-                    {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
-                  </Text>
-                </View>
-              )}
-            </View>
+            <Icon name={selected ? icon : `${icon}-outline`} size={24} color={ink} />
             <Text
               variant={atSide ? 'small' : 'badge'}
               strong
@@ -74,6 +59,19 @@ export function TabList({ current, onSelect, atSide }: Props): ReactNode {
             >
               {label}
             </Text>
+            {count > 0 && (
+              <View style={[styles.count, atSide && styles.countAtSide]}>
+                <Text
+                  variant="badge"
+                  color="onDanger"
+                  centered
+                  allowFontScaling={false}
+                  style={styles.countText}
+                >
+                  {count > LARGEST_COUNT ? `${LARGEST_COUNT}+` : count}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -94,7 +92,8 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.control,
   },
   selected: { backgroundColor: colors.brandTint },
-  count: { position: 'absolute', top: -6, left: 13, width: 40, alignItems: 'flex-start' },
+  count: { position: 'absolute', top: 4, left: '50%' },
+  countAtSide: { left: space.xl },
   countText: {
     minWidth: 16,
     paddingHorizontal: space.xs,

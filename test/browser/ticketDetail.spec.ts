@@ -39,7 +39,7 @@ test('the customer card moves a ticket after a typo, corrects the record and lea
   const { id } = await team.addTicket({ customer: { email: 'crala@example.com' } });
   const page = await openApp(team.ann, `tickets/${id}`);
 
-  await button(page, 'Customer, crala@example.com').click();
+  await button(page, 'crala@example.com, Customer').click();
   await expect(shown(page, 'No other tickets.')).toBeVisible();
   await button(page, 'Move to another address').click();
   await field(page, 'Customer e-mail').fill('Carla <Carla@Example.com>');

@@ -23,7 +23,11 @@ export function Avatar({
   const { fill, text } = useTheme().pairs[tone];
   const initials = initialsOf(name ?? '');
   return (
-    <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}>
+    <View
+      testID="avatar"
+      aria-hidden
+      style={[styles.disc, { width: size, height: size, backgroundColor: fill }]}
+    >
       {initials ? (
         <Text
           strong

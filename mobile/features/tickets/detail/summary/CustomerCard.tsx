@@ -20,12 +20,12 @@ export function CustomerCard({
   const { t } = useTranslation();
   const styles = useStyles();
   const { name, email, phone } = customer;
-  const title = t('ticketDetail.customer.title');
+  const caption = name ? email : t('ticketDetail.customer.title');
   return (
     <Card tinted flush style={styles.card}>
       <Touchable
         role="button"
-        aria-label={t('common.labelled', { label: title, value: customerLabel(customer) })}
+        aria-label={t('common.labelled', { label: customerLabel(customer), value: caption })}
         onPress={onPress}
         style={styles.who}
       >
@@ -36,7 +36,7 @@ export function CustomerCard({
           <Icon name="chevron-forward" size={16} color="brand" />
         </View>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
-          {name ? email : title}
+          {caption}
         </Text>
       </Touchable>
       {phone && (
