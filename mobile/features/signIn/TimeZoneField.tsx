@@ -1,4 +1,4 @@
-import { lazy, Suspense, useDeferredValue, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useDeferredValue, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Field, ValueBox } from '@/components/ui/Field';
 import { SearchBox } from '@/components/ui/SearchBox';
@@ -8,7 +8,8 @@ import { Touchable } from '@/components/ui/Touchable';
 import { zoneLabel } from '@/i18n/time';
 
 // A helpdesk needs the world's zones once in its life.
-const TimeZoneList = lazy(() => import('./TimeZoneList'));
+const loadZones = () => import('./TimeZoneList');
+const TimeZoneList = lazy(loadZones);
 
 interface Props {
   value: string;
@@ -22,6 +23,9 @@ export function TimeZoneField({ value, error, onChange }: Props): ReactNode {
   const [search, setSearch] = useState('');
   const settledSearch = useDeferredValue(search);
   const label = t('signIn.setup.timeZone');
+
+  // Fetched ahead, so that the list still opens if the network drops.
+  useEffect(() => void loadZones().catch(() => undefined), []);
 
   function close(): void {
     setOpen(false);
