@@ -1,9 +1,6 @@
-import type { IconName } from './Icon';
-
 export interface Choice<Value> {
   value: Value;
   label: string;
-  icon?: IconName;
 }
 
 /** What every control that picks one of several takes. */

@@ -4,13 +4,12 @@ import { radius, useTheme, type ColorName } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
-type Variant = 'plain' | 'tinted' | 'filled' | 'danger' | 'band' | 'photo';
+type Variant = 'plain' | 'tinted' | 'filled' | 'band' | 'photo';
 
 const VARIANTS: Record<Variant, { ink: ColorName; fill?: ColorName }> = {
   plain: { ink: 'textMuted' },
   tinted: { ink: 'brand', fill: 'brandTint' },
   filled: { ink: 'onPrimary', fill: 'primary' },
-  danger: { ink: 'danger' },
   band: { ink: 'onBand', fill: 'bandButton' },
   photo: { ink: 'onPhoto', fill: 'photoScrim' },
 };

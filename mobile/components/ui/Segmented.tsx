@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { radius, space, themedStyles } from '@/theme';
 import type { ChoiceProps } from './Choice';
-import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -27,7 +26,6 @@ export function Segmented<Value extends string>({
             onPress={() => onChange(option.value)}
             style={[styles.segment, selected && styles.selected]}
           >
-            {option.icon && <Icon name={option.icon} size={16} color={ink} />}
             <Text variant="small" strong color={ink}>
               {option.label}
             </Text>
@@ -53,7 +51,6 @@ const useStyles = themedStyles(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     paddingHorizontal: space.sm,
     borderRadius: radius.control,
   },

@@ -45,7 +45,7 @@ export const sendAction =
   (dispatch) => {
     const ticketUrl = `/tickets/${action.ticketId}`;
     const send = (request: AxiosRequestConfig, report: z.ZodType<Report>): Promise<Report> => {
-      const headers = { ...request.headers, [IDEMPOTENCY_HEADER]: action.id };
+      const headers = { [IDEMPOTENCY_HEADER]: action.id };
       return dispatch(callForCopy({ method: 'POST', ...request, headers }, report));
     };
 
@@ -73,8 +73,6 @@ export const sendAction =
         const upload: AxiosRequestConfig = {
           url: `${ticketUrl}/attachments`,
           data,
-          // Without it axios calls the body URL-encoded, which Android refuses to send.
-          headers: { 'content-type': 'multipart/form-data' },
           timeout: UPLOAD_TIMEOUT_MS,
           onUploadProgress: ({ progress = 0 }) =>
             dispatch(uploadProgressed({ actionId: action.id, fraction: progress })),
