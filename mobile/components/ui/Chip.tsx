@@ -58,7 +58,12 @@ export function Chip({
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  target: { justifyContent: 'center', maxWidth: 256, borderRadius: radius.pill },
+  target: {
+    justifyContent: 'center',
+    maxWidth: 256,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+  },
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
