@@ -59,12 +59,10 @@ for (const colorScheme of ['light', 'dark'] as const) {
         priority: 'urgent',
         dueAt: '2020-01-01T00:00:00Z',
       });
-      await server
-        .as(team.ann)
-        .post(`/tickets/${ticket.id}/comments`, {
-          body: 'See https://example.com',
-          isPrivate: true,
-        });
+      await server.as(team.ann).post(`/tickets/${ticket.id}/comments`, {
+        body: 'See https://example.com',
+        isPrivate: true,
+      });
       const page = await openApp(team.admin, '', { permissions: ['notifications'] });
       await page.getByRole('radio', { name: 'All open, 1' }).click();
       await audit(page, 'Tickets');

@@ -152,15 +152,13 @@ test('a list that the server fails to give says so, and loads on another try', a
   await team.addTicket({ subject: 'Lift stuck' });
   const page = await openApp(team.ann);
   await expect(chip(page, 'Unassigned, 1')).toBeVisible();
-  await page
-    .context()
-    .route(/\/tickets\?/, async (route) =>
-      route.fulfill({
-        response: await route.fetch(),
-        status: 500,
-        json: { code: 'internal', message: 'Broken.' },
-      }),
-    );
+  await page.context().route(/\/tickets\?/, async (route) =>
+    route.fulfill({
+      response: await route.fetch(),
+      status: 500,
+      json: { code: 'internal', message: 'Broken.' },
+    }),
+  );
 
   await page.getByRole('searchbox').fill('boiler');
   await expect(shown(page, "Couldn't load tickets.")).toBeVisible();

@@ -49,6 +49,11 @@ export function normaliseEmail(typed: string): string {
     .toLowerCase();
 }
 
+/** The name in a pasted `Ann Lee <ann@example.com>`, if there is one. */
+export function nameBesideEmail(typed: string): string {
+  return (/^([^<@]*)<[^<>]+>/.exec(typed)?.[1] ?? '').replaceAll('"', '').trim();
+}
+
 const EMAIL =
   /^(?!\.)(?!.*\.[.@])[\p{L}\p{M}\p{N}.!#$%&'*+/=?^_`{|}~-]+@(?:[\p{L}\p{M}\p{N}-]+\.)+[\p{L}\p{M}\p{N}-]{2,}$/u;
 

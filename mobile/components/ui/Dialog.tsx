@@ -7,6 +7,7 @@ import { Avatar } from './Avatar';
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { Overlay } from './Overlay';
+import { SubmitContext } from './SubmitContext';
 import { Text } from './Text';
 
 export interface DialogProps {
@@ -57,7 +58,7 @@ export function Dialog({
                 </Text>
               ) : null}
             </View>
-            {children}
+            <SubmitContext value={busy ? undefined : onConfirm}>{children}</SubmitContext>
           </ScrollView>
           <View style={styles.buttons}>
             <Button label={confirmLabel} danger={danger} busy={busy} onPress={onConfirm} />

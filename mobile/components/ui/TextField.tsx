@@ -1,7 +1,8 @@
-import { useState, type ReactNode, type Ref } from 'react';
+import { use, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { space, useTheme } from '@/theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
+import { SubmitContext } from './SubmitContext';
 
 export interface TextFieldProps extends FieldProps, TextInputProps {
   ref?: Ref<TextInput>;
@@ -25,6 +26,7 @@ export function TextField({
   const { colors } = useTheme();
   const field = useFieldStyles();
   const [focused, setFocused] = useState(false);
+  const submit = use(SubmitContext);
   const invalid = Boolean(error);
   return (
     <Field label={label} required={required} hint={hint} error={error}>
@@ -35,6 +37,7 @@ export function TextField({
         accessibilityHint={error ?? hint}
         placeholderTextColor={colors.textMuted}
         cursorColor={colors.primary}
+        onSubmitEditing={() => submit?.()}
         {...input}
         onFocus={(event) => {
           setFocused(true);

@@ -9,6 +9,8 @@ import { useToastLift } from './toastLift';
 
 interface Message {
   text: string;
+  /** What it is about, where that may not be what is on screen. */
+  about?: string;
   kind?: 'info' | 'success' | 'error';
   action?: { label: string; onPress: () => void };
 }
@@ -20,7 +22,9 @@ let showing: Message | undefined;
 
 export function showToast(message: Message): void {
   showing = message;
-  AccessibilityInfo.announceForAccessibility(message.text);
+  AccessibilityInfo.announceForAccessibility(
+    [message.about, message.text].filter(Boolean).join(': '),
+  );
   Toast.show({
     props: message,
     visibilityTime: message.action || message.kind === 'error' ? TIME_TO_ACT_MS : BRIEF_MS,
@@ -30,15 +34,20 @@ export function showToast(message: Message): void {
   });
 }
 
-function ToastCard({ text, kind = 'info', action }: Message): ReactNode {
+function ToastCard({ text, about, kind = 'info', action }: Message): ReactNode {
   const styles = useStyles();
   const marginBottom = useToastLift();
   return (
     <View role="alert" style={[styles.card, { marginBottom }]}>
       <View style={[styles.stripe, styles[kind]]} />
-      <Text variant="small" style={styles.text}>
-        {text}
-      </Text>
+      <View style={styles.text}>
+        {about ? (
+          <Text variant="small" strong numberOfLines={1}>
+            {about}
+          </Text>
+        ) : null}
+        <Text variant="small">{text}</Text>
+      </View>
       {action && (
         <Button
           variant="plain"

@@ -36,12 +36,13 @@ export function CommentEditor({ ticket, isPrivate, onModeChange }: Props): React
   const { text, setText, attachments, error, send } = useCommentDraft(ticket, isPrivate);
   const mode = isPrivate ? 'note' : 'reply';
   const writing = text !== '' || attachments.photos.length > 0;
+  const canSend = writing && !attachments.preparing;
   const staysResolved = isPrivate && ticket.status === 'resolved';
 
   return (
     <View style={[styles.editor, isPrivate && styles.note, { maxHeight: room * MOST_FOR_EDITOR }]}>
       <View style={styles.toolbar}>
-        <ModeToggle isPrivate={isPrivate} onChange={onModeChange} />
+        <ModeToggle ticketId={ticket.id} isPrivate={isPrivate} onChange={onModeChange} />
         <View style={styles.tools}>
           <SavedRepliesButton customer={ticket.customer} text={text} onChangeText={setText} />
           {PHOTO_SOURCES.map(({ source, icon }) => (
@@ -69,6 +70,7 @@ export function CommentEditor({ ticket, isPrivate, onModeChange }: Props): React
           placeholder={t(`composer.${mode}.placeholder`)}
           value={text}
           onChangeText={setText}
+          onSendKeys={() => canSend && send()}
           error={error}
           maxHeight={room * MOST_FOR_TEXT}
         />
@@ -76,7 +78,7 @@ export function CommentEditor({ ticket, isPrivate, onModeChange }: Props): React
           variant="filled"
           icon="arrow-up"
           label={t(`composer.${mode}.send`)}
-          disabled={!writing || attachments.preparing}
+          disabled={!canSend}
           onPress={send}
           style={isPrivate && styles.sendNote}
         />

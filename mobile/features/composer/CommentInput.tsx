@@ -7,9 +7,11 @@ interface Props extends TextInputProps {
   error: string | undefined;
   /** It grows with its text up to this height, and then scrolls. */
   maxHeight: number;
+  /** Ctrl+Enter or Cmd+Enter, in a browser. */
+  onSendKeys: () => void;
 }
 
-export function CommentInput({ error, maxHeight, ...input }: Props): ReactNode {
+export function CommentInput({ error, maxHeight, onSendKeys, ...input }: Props): ReactNode {
   const { colors } = useTheme();
   const field = useFieldStyles();
   const [focused, setFocused] = useState(false);
@@ -23,6 +25,10 @@ export function CommentInput({ error, maxHeight, ...input }: Props): ReactNode {
       cursorColor={colors.primary}
       onFocus={() => setFocused(true)}
       onBlur={() => setFocused(false)}
+      onKeyPress={({ nativeEvent }) => {
+        const { key, ctrlKey, metaKey } = nativeEvent as KeyboardEvent;
+        if (key === 'Enter' && (ctrlKey || metaKey)) onSendKeys();
+      }}
       {...input}
       style={[
         field.box,

@@ -1,4 +1,4 @@
-import { customerLabel, normaliseEmail, type Customer } from '@rovedesk/core';
+import { customerLabel, nameBesideEmail, normaliseEmail, type Customer } from '@rovedesk/core';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -37,6 +37,11 @@ export function CustomerEmailField({ form }: { form: TicketForm }): ReactNode {
     for (const detail of DETAILS) if (getValues(detail) === known[detail]) setValue(detail, '');
   }
 
+  function takePastedName(): void {
+    const name = nameBesideEmail(typed);
+    if (name && !getValues('name')) setValue('name', name);
+  }
+
   function choose({ email }: Customer): void {
     setValue('email', email, { shouldValidate: true });
     setFocus('subject');
@@ -55,6 +60,7 @@ export function CustomerEmailField({ form }: { form: TicketForm }): ReactNode {
         enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={takeBackDetails}
+        onBlur={takePastedName}
         onSubmitEditing={() => setFocus('subject')}
       />
       {known && <KnownCustomer customer={known} />}

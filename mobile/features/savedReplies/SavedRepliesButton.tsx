@@ -31,6 +31,7 @@ export function SavedRepliesButton({ customer, text, onChangeText }: Props): Rea
       />
       {open && (
         <SavedRepliesSheet
+          customer={customer}
           typed={withNamePlaceholder(typed, customer.name)}
           onInsert={insert}
           onClose={() => setOpen(false)}

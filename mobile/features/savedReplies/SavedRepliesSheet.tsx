@@ -1,4 +1,11 @@
-import { canChangeSavedReply, foldText, holdsEveryWord, type SavedReply } from '@rovedesk/core';
+import {
+  canChangeSavedReply,
+  fillSavedReply,
+  foldText,
+  holdsEveryWord,
+  type Customer,
+  type SavedReply,
+} from '@rovedesk/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,12 +22,13 @@ import { SavedReplyDialog, type EditedReply } from './SavedReplyDialog';
 const SEARCH_FROM = 7;
 
 interface Props {
+  customer: Customer;
   typed: string;
   onInsert: (reply: SavedReply) => void;
   onClose: () => void;
 }
 
-export function SavedRepliesSheet({ typed, onInsert, onClose }: Props): ReactNode {
+export function SavedRepliesSheet({ customer, typed, onInsert, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const me = useAppSelector(selectMe);
@@ -56,7 +64,7 @@ export function SavedRepliesSheet({ typed, onInsert, onClose }: Props): ReactNod
             <ListRow
               aria-label={t('savedReplies.insertNamed', { title: reply.title })}
               label={reply.title}
-              detail={reply.body.replace(/\s+/g, ' ')}
+              detail={fillSavedReply(reply.body, customer).replace(/\s+/g, ' ')}
               onPress={() => onInsert(reply)}
             />
           </View>

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { showToast } from '@/components/ui/Toast';
 import { useAppSelector } from '@/store/hooks';
 import { describeSetback } from './describeAction';
+import { ticketLabel } from './ticketLabel';
 
 /** Tells the user, wherever they are by then, that something they did was not saved. */
 export function SetbackToast(): null {
@@ -10,7 +11,7 @@ export function SetbackToast(): null {
   const [beforeMount] = useState(setback);
   useEffect(() => {
     if (!setback || setback === beforeMount) return;
-    showToast({ kind: 'error', text: describeSetback(setback) });
+    showToast({ kind: 'error', about: ticketLabel(setback.about), text: describeSetback(setback) });
   }, [setback, beforeMount]);
   return null;
 }

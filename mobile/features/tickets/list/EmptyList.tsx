@@ -5,7 +5,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Spinner } from '@/components/ui/Spinner';
 import { selectOnline } from '@/features/connection/connectionSlice';
 import { useAppSelector } from '@/store/hooks';
-import { selectFilterCounts } from '../data/ticketSelectors';
+import { selectFilterCounts } from '../data/listSelectors';
 import type { TicketList } from '../data/useTicketList';
 import { appliedNarrowings, withFilter, withoutNarrowing, type ListViewProps } from './listView';
 

@@ -21,7 +21,9 @@ export function SubjectDialog(props: EditProps): ReactNode {
     >
       <FormTextField
         required
+        // It wraps, but is one line: Enter saves it.
         multiline
+        blurOnSubmit
         autoFocus
         control={form.control}
         name="subject"
