@@ -6,6 +6,7 @@ import type { TimelineEntry } from '../../data/timelineSelectors';
 /** An end that is nearer than this is one flick away, and needs no button. */
 const FAR = 600;
 const AT_END = 48;
+const ROOM_FOR_BUTTON = 72;
 
 export type End = 'latest' | 'top';
 
@@ -31,7 +32,8 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
 
   function measured(change: Partial<typeof measures.current>): void {
     Object.assign(measures.current, change);
-    if (distanceToEnd() > FAR) setFarEnd('latest');
+    if (measures.current.viewport < ROOM_FOR_BUTTON) setFarEnd(undefined);
+    else if (distanceToEnd() > FAR) setFarEnd('latest');
     else setFarEnd(measures.current.offset > 2 * FAR ? 'top' : undefined);
   }
 
@@ -40,13 +42,21 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
     else list.current?.scrollToEnd({ animated: false });
   }
 
+  const readsTheEnd = (): boolean => measures.current.offset > 0 && distanceToEnd() < AT_END;
+
+  // A banner, a growing composer or a notice on the last entry would push the end out of view.
+  function resized(change: Partial<typeof measures.current>): void {
+    const stayAtEnd = readsTheEnd() && (change.viewport || entries.at(-1)?.action);
+    measured(change);
+    if (stayAtEnd) jumpTo('latest');
+  }
+
   const known = useRef(entries);
   const follow = useEffectEvent(() => {
     const added = entries.slice(known.current.length);
     known.current = entries;
     const wroteOne = added.some(({ kind, action }) => kind === 'comment' && action);
-    const readsTheEnd = measures.current.offset > 0 && distanceToEnd() < AT_END;
-    if (wroteOne || (added.length > 0 && readsTheEnd)) jumpTo('latest');
+    if (wroteOne || (added.length > 0 && readsTheEnd())) jumpTo('latest');
   });
   useEffect(() => follow(), [entries]);
 
@@ -56,8 +66,8 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
     listProps: {
       ref: list,
       onScroll: ({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y }),
-      onLayout: ({ nativeEvent }) => measured({ viewport: nativeEvent.layout.height }),
-      onContentSizeChange: (_width, content) => measured({ content }),
+      onLayout: ({ nativeEvent }) => resized({ viewport: nativeEvent.layout.height }),
+      onContentSizeChange: (_width, content) => resized({ content }),
     },
   };
 }
