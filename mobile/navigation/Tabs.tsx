@@ -12,6 +12,7 @@ import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { themedStyles } from '@/theme';
 import { hideWhenCovered } from './coveredScreens';
 import type { TabName, TabParams } from './routes';
+import { tabHistory } from './tabHistory';
 import { TabList } from './TabList';
 import { TicketsRoute } from './ticketRoutes';
 
@@ -20,6 +21,7 @@ const Tab = createBottomTabNavigator<TabParams>();
 export function Tabs(): ReactNode {
   return (
     <Tab.Navigator
+      {...tabHistory}
       screenOptions={{ headerShown: false }}
       screenLayout={hideWhenCovered}
       tabBar={(props) => <BottomBar {...props} />}

@@ -4,10 +4,11 @@ import { GestureRoot } from '@/components/gestures/GestureRoot';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { themedStyles } from '@/theme';
 import { ToastHost } from './Toast';
+import { useBrowserBack } from './useBrowserBack';
 
 interface Props {
   label: string;
-  /** Called for Escape, Android's back button and a tap on the dimmed screen. */
+  /** Called for Escape, a back button and a tap on the dimmed screen. */
   onClose: () => void;
   /** A dialog that opens on top. It goes here and never among the children. */
   dialog?: ReactNode;
@@ -19,6 +20,7 @@ const OnAnotherOverlay = createContext(false);
 /** What sheets and dialogs stand on: it dims the app, holds the focus and avoids the keyboard. */
 export function Overlay({ label, onClose, dialog, children }: Props): ReactNode {
   const styles = useStyles();
+  useBrowserBack(onClose);
   // When two nested modals close together, iOS leaves the outer one frozen over the app.
   const sharesModal = use(OnAnotherOverlay) && Platform.OS === 'ios';
   const layer = (
