@@ -37,9 +37,17 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
     else setFarEnd(measures.current.offset > 2 * FAR ? 'top' : undefined);
   }
 
+  // A long jump takes two steps, and the second must not undo a jump back to the top.
+  const lastJump = useRef<End>(undefined);
+  async function jumpToLatest(): Promise<void> {
+    if (distanceToEnd() > FAR) await list.current?.scrollToIndex({ index: entries.length - 1 });
+    if (lastJump.current === 'latest') list.current?.scrollToEnd({ animated: false });
+  }
+
   function jumpTo(end: End): void {
+    lastJump.current = end;
     if (end === 'top') list.current?.scrollToTop({ animated: false });
-    else list.current?.scrollToEnd({ animated: false });
+    else void jumpToLatest();
   }
 
   const readsTheEnd = (): boolean => measures.current.offset > 0 && distanceToEnd() < AT_END;
