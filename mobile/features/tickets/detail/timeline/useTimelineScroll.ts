@@ -37,17 +37,15 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
     else setFarEnd(measures.current.offset > 2 * FAR ? 'top' : undefined);
   }
 
-  // A long jump takes two steps, and the second must not undo a jump back to the top.
-  const lastJump = useRef<End>(undefined);
-  async function jumpToLatest(): Promise<void> {
-    if (distanceToEnd() > FAR) await list.current?.scrollToIndex({ index: entries.length - 1 });
-    if (lastJump.current === 'latest') list.current?.scrollToEnd({ animated: false });
-  }
+  const showLatest = (): void => list.current?.scrollToEnd({ animated: false });
 
-  function jumpTo(end: End): void {
-    lastJump.current = end;
-    if (end === 'top') list.current?.scrollToTop({ animated: false });
-    else void jumpToLatest();
+  // A long jump takes several steps, whose last would undo another jump. So the button waits.
+  const [jumping, setJumping] = useState(false);
+  async function jumpTo(end: End): Promise<void> {
+    if (end === 'top') return list.current?.scrollToTop({ animated: false });
+    setJumping(true);
+    await showLatest();
+    setTimeout(() => setJumping(false));
   }
 
   const readsTheEnd = (): boolean => measures.current.offset > 0 && distanceToEnd() < AT_END;
@@ -56,7 +54,7 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
   function resized(change: Partial<typeof measures.current>): void {
     const stayAtEnd = readsTheEnd() && (change.viewport || entries.at(-1)?.action);
     measured(change);
-    if (stayAtEnd) jumpTo('latest');
+    if (stayAtEnd) showLatest();
   }
 
   const known = useRef(entries);
@@ -64,12 +62,12 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
     const added = entries.slice(known.current.length);
     known.current = entries;
     const wroteOne = added.some(({ kind, action }) => kind === 'comment' && action);
-    if (wroteOne || (added.length > 0 && readsTheEnd())) jumpTo('latest');
+    if (wroteOne || (added.length > 0 && readsTheEnd())) showLatest();
   });
   useEffect(() => follow(), [entries]);
 
   return {
-    farEnd,
+    farEnd: jumping ? undefined : farEnd,
     jumpTo,
     listProps: {
       ref: list,
