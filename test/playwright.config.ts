@@ -6,6 +6,8 @@ export default defineConfig({
   fullyParallel: true,
   workers: 2,
   forbidOnly: true,
+  // A test that passes only on a retry is reported as flaky.
+  retries: process.env.CI ? 2 : 0,
   timeout: 120_000,
   // Longer than the app's poll and its longest backoff.
   expect: { timeout: 40_000 },
