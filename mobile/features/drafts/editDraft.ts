@@ -3,11 +3,13 @@ import { photosOf, type LocalPhoto } from '@/features/queue/pendingAction';
 import { selectActions } from '@/features/queue/queueSlice';
 import { changeWork } from '@/features/queue/workStorage';
 import { ignoreFailure, throwStorageFailure } from '@/store/Failure';
-import type { AsyncThunk } from '@/store/types';
+import type { AsyncThunk, Thunk } from '@/store/types';
 import { EMPTY_DRAFT, type Draft } from './draft';
 import { draftEdited, selectDraft } from './draftsSlice';
 
 // Each of these resolves once the draft is on the disk, and throws a `Failure` if it can't be.
+
+const alreadyShown = (): Thunk => () => undefined;
 
 /** Typing can't wait for the disk, so the store changes first and the disk follows. */
 const editDraft =
@@ -17,9 +19,7 @@ const editDraft =
     const draft = edit(before);
     dispatch(draftEdited({ key, draft }));
     await dispatch(
-      changeWork(({ drafts }) => ({ drafts: { [key]: drafts[key] ?? null } }), {
-        storeIsAhead: true,
-      }),
+      changeWork(({ drafts }) => ({ drafts: { [key]: drafts[key] ?? null } }), alreadyShown),
     );
     // A photo removed just as its draft was being sent now belongs to the queue.
     const kept = [...draft.photos, ...photosOf(selectActions(getState()))].map(({ id }) => id);

@@ -1,5 +1,6 @@
 import { applyCommand, REFUSALS, type Ticket } from '@rovedesk/core';
 import { serverTime } from '@/features/connection/connectionSlice';
+import { sentDraft } from '@/features/drafts/sentDraft';
 import { selectCommandContext, selectTicket } from '@/features/tickets/data/ticketSelectors';
 import { Failure } from '@/store/Failure';
 import type { AsyncThunk, RootState } from '@/store/types';
@@ -25,9 +26,11 @@ export function checkedAction(action: TicketAction): TicketAction {
  */
 export const enqueue =
   (plan: (state: RootState) => Intent[], draftKey?: string): AsyncThunk =>
-  async (dispatch, _getState, { services }) => {
+  async (dispatch, getState, { services }) => {
+    const sent = draftKey ? sentDraft(getState(), draftKey) : undefined;
     await dispatch(
       changeWork((state) => {
+        if (sent && !sent.isStillIn(state)) throw new Failure('stale');
         const now = dispatch(serverTime());
         const context = { ...selectCommandContext(state), now };
         const tickets = new Map<string, Ticket>();
@@ -59,7 +62,7 @@ export const enqueue =
           };
         }
         return { actions, drafts: draftKey ? { [draftKey]: null } : {} };
-      }),
+      }, sent?.clear),
     );
     void dispatch(sendWork());
   };

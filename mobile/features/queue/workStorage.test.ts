@@ -1,7 +1,7 @@
-import { NEW_TICKET_DRAFT } from '@/features/drafts/draft';
+import { commentDraftKey, NEW_TICKET_DRAFT } from '@/features/drafts/draft';
 import { addDraftPhoto, setDraftValues } from '@/features/drafts/editDraft';
 import { signOut } from '@/features/session/signIn';
-import { createTicket } from '@/features/tickets/data/ticketActions';
+import { addComment, createTicket } from '@/features/tickets/data/ticketActions';
 import { selectAllTickets } from '@/features/tickets/data/ticketSelectors';
 import { startWorkday } from '../../../test/app/workday';
 import { discardAction } from './manageQueue';
@@ -23,6 +23,18 @@ it('queues one ticket for three taps on Save, and clears the draft with it', asy
   await phone.restart();
   expect(phone.unsent().map(({ kind }) => kind)).toEqual(['create', 'attach']);
   expect(phone.state().drafts).toEqual({});
+});
+
+it('keeps what is typed while a reply is being queued, and queues the reply once', async () => {
+  const { phone, ticket } = await draftTicketOffline();
+  const key = commentDraftKey(ticket.id, false);
+  const type = (body) => phone.dispatch(setDraftValues(key, { body }));
+  const send = () => phone.dispatch(addComment(ticket.id, { body: 'Done.', isPrivate: false }));
+  await type('Done.');
+  await Promise.allSettled([send(), send(), type('Done.Al'), type('Done.Also')]);
+  await phone.restart();
+  expect(phone.unsent()).toMatchObject([{ payload: { body: 'Done.' } }]);
+  expect(phone.state().drafts[key].values.body).toBe('Also');
 });
 
 it('confirms nothing and keeps the input when the disk is full', async () => {

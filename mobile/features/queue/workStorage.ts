@@ -4,7 +4,7 @@ import { selectAccount, selectSignedIn, type Account } from '@/features/session/
 import type { KeyValueStorage } from '@/services/Services';
 import { Failure, throwStorageFailure } from '@/store/Failure';
 import { decodeRow, encodeRow } from '@/store/storedFormat';
-import type { AsyncThunk, RootState } from '@/store/types';
+import type { AsyncThunk, RootState, Thunk } from '@/store/types';
 import { pendingActionSchema, type PendingAction } from './pendingAction';
 
 // Unsent work is each action and draft in a row of its own, under its author's id.
@@ -68,13 +68,13 @@ export const isStillSignedIn = (state: RootState, account: Account): boolean =>
   selectSignedIn(state) && selectAccount(state).user.id === account.user.id;
 
 /**
- * Changes unsent work on the disk, in one write, and only then in the store.
+ * Changes unsent work on the disk, in one write, and only then in the store, with `show`.
  * `plan` runs while nothing else can change that work. Throws a `Failure`.
  */
 export const changeWork =
   (
     plan: (state: RootState) => StoredWork | Promise<StoredWork>,
-    { storeIsAhead = false } = {},
+    show: (work: StoredWork) => Thunk = (work) => (dispatch) => void dispatch(workChanged(work)),
   ): AsyncThunk =>
   (dispatch, getState, { services: { storage, tabs } }) => {
     const account = selectAccount(getState());
@@ -84,7 +84,7 @@ export const changeWork =
       const rows = encodeWork(work, account);
       await storage.write(rows).catch(throwStorageFailure);
       tabs.announceWrite(Object.keys(rows));
-      if (!storeIsAhead && isStillSignedIn(getState(), account)) dispatch(workChanged(work));
+      if (isStillSignedIn(getState(), account)) dispatch(show(work));
     });
   };
 

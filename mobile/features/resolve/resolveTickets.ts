@@ -16,7 +16,8 @@ export const resolveTickets =
     const ids = wereOpen.length > 0 ? wereOpen.map(({ id }) => id) : ticketIds;
     const payload = { status: 'resolved', resolutionNote: note.trim() || undefined } as const;
     const plan = (): Intent[] => ids.map((ticketId) => ({ kind: 'update', ticketId, payload }));
-    await dispatch(enqueue(plan, resolutionDraftKey(ticketIds)));
+    const draftKey = resolutionDraftKey(ticketIds);
+    await dispatch(enqueue(plan, draftKey in getState().drafts ? draftKey : undefined));
     return wereOpen;
   };
 

@@ -1,19 +1,12 @@
 import type { NewComment, NewTicket, TicketChanges } from '@rovedesk/core';
 import { serverTime } from '@/features/connection/connectionSlice';
 import { commentDraftKey } from '@/features/drafts/draft';
+import { selectDraft } from '@/features/drafts/draftsSlice';
 import { enqueue, type Intent } from '@/features/queue/enqueue';
 import type { LocalPhoto } from '@/features/queue/pendingAction';
-import { Failure } from '@/store/Failure';
 import type { AsyncThunk, RootState } from '@/store/types';
 
 // Each of these resolves once the action is on the disk, and throws a `Failure` otherwise.
-
-/** A draft is sent once: a second tap finds it gone, and fails as stale. */
-function photosOfDraft({ drafts }: RootState, draftKey: string): LocalPhoto[] {
-  const draft = drafts[draftKey];
-  if (!draft) throw new Failure('stale');
-  return draft.photos;
-}
 
 const uploads = (ticketId: string, commentId: string | null, photos: LocalPhoto[]): Intent[] =>
   photos.map((photo) => ({ kind: 'attach', ticketId, payload: { commentId, photo } }));
@@ -24,7 +17,7 @@ export const createTicket =
   async (dispatch, _getState, { services }) => {
     const id = services.newId();
     const plan = (state: RootState): Intent[] => {
-      const photos = photosOfDraft(state, draftKey);
+      const photos = selectDraft(state, draftKey).photos;
       const payload = { ...input, id, attachmentIds: photos.map((photo) => photo.id) };
       return [{ kind: 'create', ticketId: id, payload }, ...uploads(id, null, photos)];
     };
@@ -44,7 +37,7 @@ export const addComment =
     const writtenAt = dispatch(serverTime());
     const draftKey = commentDraftKey(ticketId, comment.isPrivate);
     const plan = (state: RootState): Intent[] => {
-      const photos = photosOfDraft(state, draftKey);
+      const photos = selectDraft(state, draftKey).photos;
       const payload = { ...comment, id, writtenAt, attachmentIds: photos.map((photo) => photo.id) };
       const followUp: Intent[] = then ? [{ kind: 'update', ticketId, payload: then }] : [];
       return [
