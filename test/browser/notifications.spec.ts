@@ -7,10 +7,7 @@ const ALLOWED = { permissions: ['notifications'] };
 
 /** Records what the page raises through the browser's own API, and what its socket delivers. */
 async function watchAlerts(page: Page) {
-  const messages: string[] = [];
-  page.on('websocket', (socket) =>
-    socket.on('framereceived', ({ payload }) => messages.push(JSON.parse(String(payload)).type)),
-  );
+  // Recorded inside the page, so that the socket from before the reload can't pass for its own.
   await page.addInitScript(() => {
     globalThis.raised = [];
     globalThis.Notification = class extends Notification {
@@ -19,11 +16,21 @@ async function watchAlerts(page: Page) {
         globalThis.raised.push(this);
       }
     };
+    globalThis.delivered = [];
+    globalThis.WebSocket = class extends WebSocket {
+      constructor(url) {
+        super(url);
+        this.addEventListener('message', ({ data }) => globalThis.delivered.push(JSON.parse(data)));
+      }
+    };
   });
+  const delivered = (type: string) => () =>
+    page.evaluate((wanted) => globalThis.delivered.filter((m) => m.type === wanted).length, type);
   await page.reload();
-  await expect.poll(() => messages).toContain('ready');
+  await expect.poll(delivered('ready')).toBe(1);
   return {
-    pushes: () => messages.filter((type) => type === 'notification').length,
+    connections: delivered('ready'),
+    pushes: delivered('notification'),
     raised: () => page.evaluate(() => globalThis.raised.map(({ title, body }) => [title, body])),
     clickFirst: () => page.evaluate(() => globalThis.raised[0].dispatchEvent(new Event('click'))),
   };
@@ -49,7 +56,7 @@ test('assigning a new ticket opens it and pushes to the assignee', async ({ team
   await expect
     .poll(alerts.raised)
     .toEqual([['Assigned to you', 'Ann Agent assigned you #1: Boiler leaks']]);
-  expect(alerts.pushes()).toBe(1);
+  expect(await alerts.pushes()).toBe(1);
   await expectUnread(bo, 2);
 
   await alerts.clickFirst();
@@ -73,7 +80,7 @@ test('a comment is pushed to the assignee once, and not to its author', async ({
   await expect
     .poll(toBo.raised)
     .toEqual([['New comment', 'Ann Agent commented on #1: Boiler leaks']]);
-  expect(toBo.pushes()).toBe(1);
+  expect(await toBo.pushes()).toBe(1);
 
   // Once a later push has reached both, an earlier one would have too.
   await bo.reload();
@@ -81,7 +88,7 @@ test('a comment is pushed to the assignee once, and not to its author', async ({
   const later = [['New ticket', 'Ada Admin created #2: No heat']];
   await expect.poll(toAnn.raised).toEqual(later);
   await expect.poll(toBo.raised).toEqual(later);
-  expect(toAnn.pushes()).toBe(1);
+  expect(await toAnn.pushes()).toBe(1);
 });
 
 test("after a sign-out, the next user gets none of the last one's alerts", async ({
@@ -118,14 +125,10 @@ test('an alert that only a browser showed is still e-mailed', async ({ server, t
 });
 
 test('pushes resume after the server restarts', async ({ server, team, openApp }) => {
-  const page = await openApp(team.bo, '', ALLOWED);
-  const alerts = await watchAlerts(page);
-  const reconnected = new Promise((resolve) =>
-    page.on('websocket', (socket) => socket.on('framereceived', resolve)),
-  );
+  const alerts = await watchAlerts(await openApp(team.bo, '', ALLOWED));
   await server.stop();
   await server.start();
-  await reconnected;
+  await expect.poll(alerts.connections).toBe(2);
 
   await team.addTicket();
   await expect.poll(alerts.pushes).toBe(1);
