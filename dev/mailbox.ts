@@ -2,7 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { buffer } from 'node:stream/consumers';
 import { simpleParser, type ParsedMail } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
+import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 
 export interface ReceivedMail extends ParsedMail {
   /** Who it was really delivered to, whatever its headers say. */
@@ -28,7 +28,7 @@ interface Mailbox {
 }
 
 /** An SMTP server on loopback that keeps what it is sent and passes nothing on. */
-export async function openMailbox(port = 0): Promise<Mailbox> {
+export async function openMailbox(port = 0, options?: SMTPServerOptions): Promise<Mailbox> {
   const messages: ReceivedMail[] = [];
   const returned = new Set<ReceivedMail>();
   const refusals = new Map<string, number>();
@@ -55,6 +55,7 @@ export async function openMailbox(port = 0): Promise<Mailbox> {
         done(error as Error);
       }
     },
+    ...options,
   });
   // A sender that dies in the middle of a mail must not take the mailbox with it.
   smtp.on('error', () => {});

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MINUTE_MS } from '@rovedesk/core';
 import { afterEach, beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { openMailbox } from '../../../dev/mailbox';
 import { PUBLIC_URL } from '../../../test/support/jobs';
@@ -119,4 +120,19 @@ test('an invitation names the helpdesk and where to sign in', async () => {
   const { subject, text } = await server.mailbox.next('new@harbour.example');
   expect(subject).toContain('Harbour Support');
   expect(text).toContain(`${PUBLIC_URL}/app\n`);
+});
+
+test('an invitation and missed alerts also keep their Message-ID from try to try', async () => {
+  await server.runJobs();
+  await api.post('/users', { email: 'new@harbour.example', role: 'agent' });
+  await createTicket(api);
+  server.clock.advance(3 * MINUTE_MS);
+  const send = vi.spyOn(server.services.mailer, 'send');
+  const lift = server.mailbox.refuse('new@harbour.example', 'forNow');
+  await server.runJobs();
+  const tried = send.mock.calls.map(([mail]) => mail.messageId).sort();
+  lift();
+
+  expect(tried).toHaveLength(2);
+  expect((await server.runJobs()).map((mail) => mail.messageId).sort()).toEqual(tried);
 });

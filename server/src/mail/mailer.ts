@@ -21,6 +21,10 @@ export interface Mailer {
 
 export class MailRefused extends Error {}
 
+/** `key` is the same for the same content, so that a mail sent again after a crash shows once. */
+export const messageIdFor = (key: string, publicUrl: string): string =>
+  `<${key}@${new URL(publicUrl).hostname}>`;
+
 interface SmtpFailure {
   code?: string;
   command?: string;
@@ -37,9 +41,14 @@ function errorFor({ code = '', command, responseCode }: SmtpFailure): Error {
   return ABOUT_THE_MAIL.includes(code) && !isForNow ? new MailRefused(message) : new Error(message);
 }
 
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
 export function createSmtpMailer(url: string, from: string): Mailer {
+  const { password, hostname } = new URL(url);
   const transport = createTransport({
     url,
+    // Otherwise a server that offers no TLS, or seems to, would get the password in the clear.
+    requireTLS: password !== '' && !LOOPBACK.includes(hostname),
     dnsTimeout: 10_000,
     connectionTimeout: 10_000,
     greetingTimeout: 10_000,

@@ -1,4 +1,4 @@
-import type { Mail } from './mailer';
+import { messageIdFor, type Mail } from './mailer';
 
 /** All that a customer's mail is made from. No note of any kind is in it. */
 export interface Reply {
@@ -23,15 +23,13 @@ function inThread(
   text: string,
   photos: MailedPhoto[],
 ): Mail {
-  const { hostname } = new URL(publicUrl);
-  const thread = `<ticket.${reply.ticketId}@${hostname}>`;
+  const thread = messageIdFor(`ticket.${reply.ticketId}`, publicUrl);
   return {
     to: { name: reply.customerName ?? '', address: reply.customerEmail },
     replyTo: { name: reply.authorName, address: reply.authorEmail },
     subject: `[#${reply.number}] ${reply.subject}`,
     text: reply.signature ? `${text}\n\n-- \n${reply.signature}\n` : `${text}\n`,
-    // The same for the same content, so that a mail sent again after a crash shows once.
-    messageId: `<${key}@${hostname}>`,
+    messageId: messageIdFor(key, publicUrl),
     inReplyTo: thread,
     references: [thread],
     attachments: photos.map(({ id, ...file }) => file),

@@ -1,4 +1,5 @@
 import type { Task } from '../jobs/context';
+import { messageIdFor } from './mailer';
 
 export const sendInvitation: Task<'mail_invitation'> = async (context, { userId }) => {
   const { db, mailer, publicUrl } = context;
@@ -13,6 +14,7 @@ export const sendInvitation: Task<'mail_invitation'> = async (context, { userId 
 
   await mailer.send({
     to: invited.email,
+    messageId: messageIdFor(`invitation.${userId}`, publicUrl),
     subject: `You're invited to ${invited.helpdeskName} on Rovedesk`,
     text:
       `You've been added to the team of ${invited.helpdeskName}.\n\n` +

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { USER_COLUMNS } from '../db/columns';
 import { enqueueJob, type JobPayloads } from '../db/jobs';
 import type { Sweep, Task } from '../jobs/context';
+import { messageIdFor } from '../mail/mailer';
 import { inSightOf } from './inbox';
 
 const MISSED_AFTER_MS = 2 * MINUTE_MS;
@@ -45,6 +46,7 @@ export const sendMissedAlerts: Task<'mail_alerts'> = async (context, payload) =>
   const links = alerts.map(({ text, ticketId }) => `${text}\n${publicUrl}/app/tickets/${ticketId}`);
   await mailer.send({
     to: user.email,
+    messageId: messageIdFor(`alerts.${payload.notificationIds[0]}`, publicUrl),
     subject: others.length > 0 ? `${first.text} (and ${others.length} more)` : first.text,
     text:
       `${links.join('\n\n')}\n\n` +
