@@ -15,6 +15,14 @@ export const EMAIL_INPUT = {
   autoCorrect: false,
 } as const;
 
+/** For someone else's name and phone, which the user's own must not fill in. */
+export const NAME_INPUT = {
+  autoCapitalize: 'words',
+  autoComplete: 'off',
+  autoCorrect: false,
+} as const;
+export const PHONE_INPUT = { inputMode: 'tel', autoComplete: 'off' } as const;
+
 export function TextField({
   label,
   required,

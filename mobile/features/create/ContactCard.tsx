@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NAME_INPUT, PHONE_INPUT } from '@/components/ui/TextField';
 import { grid } from './grid';
 import type { FormCardProps } from './ticketForm';
 
@@ -16,9 +17,7 @@ export function ContactCard({ form, anchor }: FormCardProps): ReactNode {
             control={form.control}
             name="name"
             label={t('create.name')}
-            autoCapitalize="words"
-            autoComplete="off"
-            autoCorrect={false}
+            {...NAME_INPUT}
             enterKeyHint="next"
             submitBehavior="submit"
             onSubmitEditing={() => form.setFocus('phone')}
@@ -29,8 +28,7 @@ export function ContactCard({ form, anchor }: FormCardProps): ReactNode {
             control={form.control}
             name="phone"
             label={t('create.phone')}
-            inputMode="tel"
-            autoComplete="off"
+            {...PHONE_INPUT}
           />
         </View>
       </View>

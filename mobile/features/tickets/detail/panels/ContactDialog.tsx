@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormTextField } from '@/components/ui/FormTextField';
+import { NAME_INPUT, PHONE_INPUT } from '@/components/ui/TextField';
 import { EditDialog, type EditProps } from './EditDialog';
 
 const resolver = zodResolver(customerInputSchema.omit({ email: true }));
@@ -32,16 +33,13 @@ export function ContactDialog(props: EditProps): ReactNode {
         control={form.control}
         name="name"
         label={t('ticketDetail.customer.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
+        {...NAME_INPUT}
       />
       <FormTextField
         control={form.control}
         name="phone"
         label={t('ticketDetail.customer.phone')}
-        inputMode="tel"
-        autoComplete="off"
+        {...PHONE_INPUT}
       />
     </EditDialog>
   );
