@@ -1,3 +1,4 @@
+import type { Locator } from '@playwright/test';
 import { expect, test as base } from './support/fixtures';
 import { button, field, radio, shown, signIn, tab } from './support/steps';
 
@@ -9,6 +10,14 @@ const test = base.extend({
     await provide(page);
   },
 });
+
+const errorUnder = (control: Locator) => control.locator('+ [role=alert]');
+
+async function expectRefused(input: Locator, message: string) {
+  await expect(input.page().getByRole('alert')).toHaveText(message);
+  await expect(errorUnder(input)).toHaveText(message);
+  await expect(input).toBeFocused();
+}
 
 test.describe('Team', () => {
   test.beforeEach(({ page }) => button(page, /^Team/).click());
@@ -30,6 +39,49 @@ test.describe('Team', () => {
     await page.getByRole('checkbox', { name: 'Field' }).click();
     await button(page, 'Save').click();
     await expect(button(page, /^Dee Dahl.*Agent · Billing · Field$/)).toBeVisible();
+  });
+
+  test("a colleague's address is refused under its field, until it is changed", async ({
+    page,
+    team,
+  }) => {
+    await button(page, 'Invite someone').click();
+    const address = field(page, 'E-mail address');
+    await address.fill(team.bo.email);
+    await button(page, 'Send invitation').click();
+    await expectRefused(address, 'Someone with this address is already on the team.');
+    await address.fill('dee@harbour.example');
+    await expect(page.getByRole('alert')).toBeHidden();
+  });
+
+  test('a group that was deleted meanwhile is refused under Groups, and another can be chosen', async ({
+    page,
+    server,
+    team,
+  }) => {
+    await button(page, 'Invite someone').click();
+    await field(page, 'E-mail address').fill('dee@harbour.example');
+    const billing = page.getByRole('checkbox', { name: 'Billing' });
+    await billing.click();
+    await server.as(team.admin).delete(`/groups/${team.billing.id}`);
+    await expect(billing).toBeHidden();
+    await button(page, 'Send invitation').click();
+    await expect(errorUnder(page.getByRole('group', { name: 'Groups' }))).toContainText(
+      'no longer exists',
+    );
+
+    await page.getByRole('checkbox', { name: 'Field' }).click();
+    await button(page, 'Send invitation').click();
+    await expect(button(page, /dee@harbour.example, Agent · Field$/)).toBeVisible();
+  });
+
+  test('a pasted address brings its name, unless there is one already', async ({ page }) => {
+    await button(page, 'Invite someone').click();
+    await field(page, 'E-mail address').fill('Dee Dahl <dee@example.com>');
+    await expect(field(page, 'Name')).toHaveValue('Dee Dahl');
+    await field(page, 'E-mail address').fill('Front desk <dee@harbour.example>');
+    await button(page, 'Send invitation').click();
+    await expect(button(page, /^Dee Dahl, dee@harbour.example/)).toBeVisible();
   });
 
   test('deactivating someone unassigns their tickets and signs them out, until reactivated', async ({
@@ -104,11 +156,11 @@ test.describe('Lists', () => {
     }
   });
 
-  test('a duplicate name is refused and kept', async ({ page }) => {
+  test('a duplicate name is refused under its field, and kept', async ({ page }) => {
     await button(page, 'Add a group').click();
     await field(page, 'Name').fill('billing ');
     await button(page, 'Add').click();
-    await expect(page.getByRole('alert')).toContainText('already');
+    await expectRefused(field(page, 'Name'), 'This name is already in the list.');
     await expect(field(page, 'Name')).toHaveValue('billing ');
   });
 

@@ -19,11 +19,12 @@ interface Props {
 
 export function EntrySheet({ kind, entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { send, busy, error } = useRequest();
-  const { control, handleSubmit, formState, setFocus } = useForm({
+  const form = useForm({
     resolver: zodResolver(listEntryInputSchema),
     defaultValues: { name: entry?.name ?? '' },
   });
+  const { control, handleSubmit, formState, setFocus } = form;
+  const { send, busy, error } = useRequest(form);
   const save = handleSubmit(async ({ name }) => {
     if (await send(entry ? renameEntry(kind, entry.id, name) : addEntry(kind, name))) onClose();
   });

@@ -9,17 +9,24 @@ import { space } from '@/theme';
 
 interface Props {
   value: string[];
+  error?: string;
   onChange: (groupIds: string[]) => void;
 }
 
-export function GroupsField({ value, onChange }: Props): ReactNode {
+export function GroupsField({ value, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const groups = useAppSelector((state) => selectListEntries(state, 'groups'));
+  // A group that was deleted meanwhile has no chip by which to take it out.
+  const chosen = value.filter((id) => groups.some((group) => group.id === id));
   return (
-    <Field label={t('team.groups')} hint={groups.length === 0 ? t('team.noGroups') : undefined}>
+    <Field
+      label={t('team.groups')}
+      error={error}
+      hint={groups.length === 0 ? t('team.noGroups') : undefined}
+    >
       <View role="group" aria-label={t('team.groups')} style={styles.chips}>
         {groups.map(({ id, name }) => {
-          const member = value.includes(id);
+          const member = chosen.includes(id);
           return (
             <Chip
               key={id}
@@ -28,7 +35,7 @@ export function GroupsField({ value, onChange }: Props): ReactNode {
               icon={member ? 'checkmark' : 'add'}
               selected={member}
               onPress={() =>
-                onChange(member ? value.filter((each) => each !== id) : [...value, id])
+                onChange(member ? chosen.filter((each) => each !== id) : [...chosen, id])
               }
             />
           );
