@@ -58,11 +58,7 @@ export function Navigator(): ReactNode {
         {status === 'signedOut' && (
           <>
             <Stack.Screen name="SignIn" component={SignInScreen} />
-            <Stack.Screen
-              name="SignInCode"
-              component={SignInCodeScreen}
-              initialParams={{ email: '' }}
-            />
+            <Stack.Screen name="SignInCode" component={SignInCodeScreen} />
           </>
         )}
         {status === 'setup' && <Stack.Screen name="Setup" component={SetupScreen} />}

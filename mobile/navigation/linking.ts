@@ -1,4 +1,4 @@
-import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { isWide } from '@/hooks/useIsWide';
 import type { StackParams } from './routes';
@@ -30,6 +30,8 @@ export const linking: LinkingOptions<StackParams> = {
       Lists: 'lists',
     },
   },
+  // The query would put the e-mail address of a sign-in into the browser's history.
+  getPathFromState: (state, config) => getPathFromState(state, config).replace(/\?.*/, ''),
   // A ticket has one address, and the room on screen decides which route it means.
   getStateFromPath(path, config) {
     if (!/^\/?(app\/)?tickets\b/.test(path)) return getStateFromPath(path, config);

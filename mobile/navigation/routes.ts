@@ -12,7 +12,8 @@ export type TabName = keyof TabParams;
 
 export type StackParams = {
   SignIn: undefined;
-  SignInCode: { email: string };
+  /** A link or a reload brings no address. */
+  SignInCode: { email: string } | undefined;
   Setup: undefined;
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   TicketDetail: { ticketId: string };

@@ -72,6 +72,28 @@ test('going back from the code keeps the address', async ({ team, openApp }) => 
   await expect(field(page, 'E-mail address')).toHaveValue(team.ann.email);
 });
 
+test('the code step keeps its address out of the URL, and through a reload', async ({
+  server,
+  team,
+  openApp,
+}) => {
+  const page = await openApp();
+  await field(page, 'E-mail address').fill(team.ann.email);
+  await button(page, 'Send code').click();
+  await expect(page).toHaveURL('./sign-in/code');
+  await page.reload();
+  const code = signInCodeIn(await server.mailbox.next(team.ann.email))!;
+  await field(page, 'Six-digit code').fill(code);
+  await expect(shown(page, 'No tickets here.')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => Object.values(sessionStorage))).toEqual([]);
+});
+
+test('a link to the code step asks for the address first', async ({ openApp }) => {
+  const page = await openApp(undefined, 'sign-in/code');
+  await expect(field(page, 'E-mail address')).toBeVisible();
+  await expect(page).toHaveURL('./sign-in');
+});
+
 test("a ticket's link survives signing in and a reload, and leads back to the list", async ({
   team,
   openApp,

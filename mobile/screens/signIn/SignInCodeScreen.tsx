@@ -1,7 +1,15 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { CodeStep } from '@/features/signIn/CodeStep';
+import { useCodeAddress } from '@/features/signIn/useCodeAddress';
 import type { StackProps } from '@/navigation/routes';
 
 export function SignInCodeScreen({ route, navigation }: StackProps<'SignInCode'>): ReactNode {
-  return <CodeStep email={route.params.email} onBack={() => navigation.popTo('SignIn')} />;
+  const email = useCodeAddress(route.params?.email);
+
+  useEffect(() => {
+    if (!email) navigation.popTo('SignIn');
+  }, [email, navigation]);
+
+  if (!email) return null;
+  return <CodeStep email={email} onBack={() => navigation.popTo('SignIn')} />;
 }
