@@ -24,6 +24,15 @@ test('the first person sets up the helpdesk, becomes its admin and has no ticket
   await expect(button(page, /^Team/)).toBeVisible();
 });
 
+test('set-up resumes after a reload, without a new code', async ({ openApp }) => {
+  const page = await openApp({ email: 'founder@harbour.example' });
+  await expect(field(page, 'Helpdesk name')).toBeVisible();
+  await page.reload();
+  await field(page, 'Helpdesk name').fill('Harbour Support');
+  await button(page, 'Create helpdesk').click();
+  await expect(shown(page, 'No tickets here.')).toBeVisible();
+});
+
 test('a bad address, an unknown one and a server that is down each get their message', async ({
   server,
   team,

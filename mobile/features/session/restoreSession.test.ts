@@ -1,5 +1,8 @@
+import { createMemoryServer } from '../../../test/app/memoryServer';
+import { createTestPhone } from '../../../test/app/testPhone';
 import { startWorkday } from '../../../test/app/workday';
 import { restoreSession } from './restoreSession';
+import { beginSession, signOut } from './signIn';
 
 it('takes a locked keychain for a delay, not a sign-out', async () => {
   const { phone } = await startWorkday();
@@ -16,6 +19,19 @@ it('ignores a token that outlived a reinstall', async () => {
   phone.disk.rows.clear();
   await phone.restart();
   expect(phone.state().session).toMatchObject({ status: 'signedOut', token: null });
+});
+
+it('resumes first-run set-up after a restart, until its user signs out', async () => {
+  const phone = createTestPhone(createMemoryServer());
+  await phone.engine.ready;
+  await phone.dispatch(beginSession({ token: 'founder', user: null, helpdesk: null }));
+  await phone.restart();
+  expect(phone.state().session).toMatchObject({ status: 'setup', token: 'founder' });
+
+  await phone.dispatch(signOut());
+  await phone.restart();
+  expect(phone.state().session.status).toBe('signedOut');
+  expect(phone.disk.token).toBeNull();
 });
 
 it('never sends a token to another server', async () => {

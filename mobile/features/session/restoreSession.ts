@@ -6,11 +6,12 @@ import { decodeRow } from '@/store/storedFormat';
 import type { AsyncThunk } from '@/store/types';
 import {
   ACCOUNT_KEY,
-  accountSchema,
   selectSignedIn,
+  setupStarted,
   signedIn,
   signedOut,
   storageUnavailable,
+  storedAccountSchema,
 } from './sessionSlice';
 
 /** Takes up whichever session is on the disk, with its user's unsent work. */
@@ -21,11 +22,12 @@ export const restoreSession =
       try {
         const account = decodeRow(
           (await storage.read(ACCOUNT_KEY)).get(ACCOUNT_KEY),
-          accountSchema,
+          storedAccountSchema,
         );
         // A token alone is no session: iOS keeps it through a reinstall.
         const token = account?.apiUrl === apiUrl && (await vault.read());
         if (!token) return void dispatch(signedOut(null));
+        if (!account.user) return void dispatch(setupStarted(token));
         await tabs.exclusive(WORK_LOCK, async () =>
           dispatch(signedIn({ token, account, work: await readWork(storage, account) })),
         );

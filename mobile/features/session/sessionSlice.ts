@@ -6,7 +6,7 @@ import type { RootState } from '@/store/types';
 
 export const ACCOUNT_KEY = 'account';
 
-export const accountSchema = z.object({
+const accountSchema = z.object({
   /** New at each sign-in. The saved copy names the one that it belongs to. */
   sessionId: z.string(),
   apiUrl: z.string(),
@@ -14,6 +14,11 @@ export const accountSchema = z.object({
   helpdesk: helpdeskSchema,
 });
 export type Account = z.infer<typeof accountSchema>;
+
+/** Until first-run set-up is done, the server's session has neither a user nor a helpdesk. */
+export const storedAccountSchema = accountSchema.or(
+  accountSchema.extend({ user: z.null(), helpdesk: z.null() }),
+);
 
 export type SignOutReason = 'disabled' | 'requested';
 

@@ -5,13 +5,12 @@ import { encodeRow } from '@/store/storedFormat';
 import type { AsyncThunk } from '@/store/types';
 import { endSession } from './endSession';
 import { restoreSession } from './restoreSession';
-import { ACCOUNT_KEY, setupStarted, type Account } from './sessionSlice';
+import { ACCOUNT_KEY } from './sessionSlice';
 
 export const beginSession =
   ({ token, user, helpdesk }: Session): AsyncThunk =>
   async (dispatch, _getState, { services: { storage, vault, tabs, apiUrl, newId } }) => {
-    if (!user || !helpdesk) return void dispatch(setupStarted(token));
-    const account: Account = { sessionId: newId(), apiUrl, user, helpdesk };
+    const account = { sessionId: newId(), apiUrl, user, helpdesk };
     await tabs
       .exclusive(ACCOUNT_KEY, async () => {
         // In this order, no crash leaves one user's token beside another's account.
