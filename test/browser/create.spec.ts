@@ -133,3 +133,25 @@ test('the server suggests a customer who is on no saved ticket', async ({ team, 
   await field(page, 'Customer e-mail').fill('5550101');
   await expect(button(page, /^jm@example.com/)).toBeVisible();
 });
+
+test('a select shows its whole value, in whole words, at twice the text size', async ({
+  team,
+  openApp,
+}) => {
+  await team.addGroup('Maintenance and repairs');
+  const page = await openApp(team.ann);
+  await tab(page, 'Create').click();
+  await page.getByRole('combobox', { name: 'Group' }).selectOption('Maintenance and repairs');
+  await page.addStyleTag({ content: '[dir=auto] { zoom: 2 }' });
+
+  for (const value of ['Normal', 'Maintenance and repairs']) {
+    const { hiddenWidth, lines } = await shown(page, value).evaluate((text) => {
+      const range = new Range();
+      range.selectNodeContents(text);
+      const lineTops = new Set(Array.from(range.getClientRects(), ({ top }) => top));
+      return { hiddenWidth: text.scrollWidth - text.clientWidth, lines: lineTops.size };
+    });
+    expect(hiddenWidth, value).toBe(0);
+    expect(lines, value).toBeLessThanOrEqual(value.split(' ').length);
+  }
+});

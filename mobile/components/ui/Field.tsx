@@ -61,7 +61,7 @@ export function ValueBox({ text, icon, empty, active, invalid }: ValueBoxProps):
       aria-hidden
       style={[styles.box, styles.row, active && styles.active, invalid && styles.invalid]}
     >
-      <Text color={empty ? 'textMuted' : 'text'} numberOfLines={1} style={styles.value}>
+      <Text color={empty ? 'textMuted' : 'text'} style={styles.value}>
         {text}
       </Text>
       <Icon name={icon} size={18} />
@@ -94,5 +94,5 @@ export const useFieldStyles = themedStyles(({ colors }) => ({
   },
   invalid: { borderColor: colors.danger, outlineColor: colors.danger },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: space.sm },
 }));

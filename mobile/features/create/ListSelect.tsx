@@ -6,7 +6,7 @@ import { SelectField } from '@/components/ui/SelectField';
 import { selectListEntries } from '@/features/directory/selectors';
 import { LIST_OF } from '@/features/tickets/parts/fieldText';
 import { useAppSelector } from '@/store/hooks';
-import { grid } from './grid';
+import { useNarrowField } from './grid';
 import type { FormCardProps } from './ticketForm';
 
 interface Props extends FormCardProps {
@@ -15,6 +15,7 @@ interface Props extends FormCardProps {
 
 export function ListSelect({ form: { control }, anchor, name }: Props): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrowField();
   const { field, fieldState } = useController({ control, name });
   const value = field.value ?? null;
   const entries = useAppSelector((state) => selectListEntries(state, LIST_OF[name]));
@@ -28,7 +29,7 @@ export function ListSelect({ form: { control }, anchor, name }: Props): ReactNod
   }
 
   return (
-    <View ref={anchor(name)} style={grid.narrow}>
+    <View ref={anchor(name)} style={narrow}>
       <SelectField
         label={t(`tickets.field.${name}`)}
         options={options}

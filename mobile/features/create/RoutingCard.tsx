@@ -11,12 +11,13 @@ import { DueDateField } from '@/features/tickets/parts/DueDateField';
 import { formatDateTime } from '@/i18n/time';
 import { useAppSelector } from '@/store/hooks';
 import { AssigneeField } from './AssigneeField';
-import { grid } from './grid';
+import { grid, useNarrowField } from './grid';
 import { ListSelect } from './ListSelect';
 import { DEFAULT_PRIORITY, type FormCardProps } from './ticketForm';
 
 export function RoutingCard({ form, anchor }: FormCardProps): ReactNode {
   const { t } = useTranslation();
+  const narrow = useNarrowField();
   const now = useAppSelector(selectNow);
   const { field: priorityField } = useController({ control: form.control, name: 'priority' });
   const due = useController({ control: form.control, name: 'dueAt' });
@@ -27,7 +28,7 @@ export function RoutingCard({ form, anchor }: FormCardProps): ReactNode {
   return (
     <Card title={t('create.details')} icon="options-outline">
       <View style={grid.rows}>
-        <View style={grid.narrow}>
+        <View style={narrow}>
           <SelectField
             label={t('tickets.field.priority')}
             options={PRIORITIES.map((value) => ({ value, label: t(`common.priority.${value}`) }))}
