@@ -2,28 +2,52 @@ import { expect, test } from './support/fixtures';
 import { button, field, shown, tab } from './support/steps';
 import { row } from './support/ticketSteps';
 
-test('Back closes what covers a ticket, asking about typed text, and only then the ticket', async ({
+for (const reloaded of [false, true]) {
+  test(`Back closes what covers a ${reloaded ? 'reloaded ' : ''}ticket, asking about typed text, and only then the ticket`, async ({
+    team,
+    openApp,
+  }) => {
+    const ticket = await team.addTicket({ assigneeId: team.ann.id });
+    const page = await openApp(team.ann);
+    await row(page, ticket).click();
+    await expect(page).toHaveURL(`./tickets/${ticket.id}`);
+    if (reloaded) await page.reload();
+    await button(page, /^Carla Customer/).click();
+    await button(page, 'Move to another address').click();
+    await field(page, 'Customer e-mail').fill('half@typed');
+
+    await page.goBack();
+    await expect(button(page, 'Discard')).toBeVisible();
+    await expect(page).toHaveURL(`./tickets/${ticket.id}`);
+    await button(page, 'Discard').click();
+
+    await page.goBack();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(page).toHaveURL(`./tickets/${ticket.id}`);
+
+    await page.goBack();
+    await expect(row(page, ticket)).toBeVisible();
+  });
+}
+
+test("after a reload, Back closes a tab's sheet, and only then leaves the tab", async ({
   team,
   openApp,
 }) => {
-  const ticket = await team.addTicket({ assigneeId: team.ann.id });
   const page = await openApp(team.ann);
-  await row(page, ticket).click();
-  await button(page, /^Carla Customer/).click();
-  await button(page, 'Move to another address').click();
-  await field(page, 'Customer e-mail').fill('half@typed');
-
-  await page.goBack();
-  await expect(button(page, 'Discard')).toBeVisible();
-  await expect(page).toHaveURL(`./tickets/${ticket.id}`);
-  await button(page, 'Discard').click();
+  await tab(page, 'Settings').click();
+  await expect(page).toHaveURL('./settings');
+  await page.reload();
+  await button(page, 'Edit profile').click();
+  await expect(field(page, 'Name')).toBeVisible();
 
   await page.goBack();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-  await expect(page).toHaveURL(`./tickets/${ticket.id}`);
+  await expect(page).toHaveURL('./settings');
+  await expect(button(page, 'Edit profile')).toBeVisible();
 
   await page.goBack();
-  await expect(row(page, ticket)).toBeVisible();
+  await expect(shown(page, 'No tickets here.')).toBeVisible();
 });
 
 test.describe('on a desktop', () => {
