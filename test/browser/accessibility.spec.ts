@@ -13,7 +13,8 @@ async function audit(page: Page, place: string) {
   for (const { id, impact, nodes } of violations) {
     if (impact !== 'serious' && impact !== 'critical') continue;
     for (const { target, html } of nodes) {
-      // A ticket's or a person's row is read out with the full name where it shows initials.
+      // The rule wants a row read out word for word as it is drawn. Ours say a full name in place
+      // of initials, and a ticket's subject before its time and badges.
       const spellsOutInitials =
         id === 'label-content-name-mismatch' &&
         (await page.locator(String(target)).getByTestId('avatar').count()) > 0;
