@@ -74,10 +74,12 @@ export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
   const conditions = [...narrowedBy(query, viewer, now), ...also];
   const isPlain = conditions.length === (filter ? 1 : 0);
   const where = allOf(after ? [...conditions, order.after(after)] : conditions);
+  // One's own tickets are always in sight. Asking again would have the list planned anew each time.
+  const inSight = filter === 'my_open' ? where : allOf([where, visibleTo(viewer)]);
   const source =
     isPlain && filter === 'resolved' && sort === 'updated' && !isAdmin(viewer)
       ? latestInSight(viewer, where, limit)
-      : sql`tickets where ${where} and ${visibleTo(viewer)}`;
+      : sql`tickets where ${inSight}`;
   const matches = fewMatch ? sql`(select * from ${source} offset 0) tickets` : source;
   const top = sql`order by ${order.by} limit ${sql.lit(limit)}`;
   // Most lists skip many tickets, so their numbers are chosen first, from an index alone.

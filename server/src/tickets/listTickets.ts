@@ -1,6 +1,5 @@
 import {
   LIMITS,
-  parseSearch,
   type Page,
   type Ticket,
   type TicketQuery,
@@ -9,46 +8,10 @@ import {
 } from '@rovedesk/core';
 import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
-import { fitsPattern, holdsWord, indexPatterns } from '../db/textSearch';
 import { encodeCursor, pageStart } from '../http/cursor';
 import { IS_OPEN, visibleTo } from './conditions';
-import { findTickets, placeSchema, type Listing } from './findTickets';
-
-const SAMPLED_TICKETS = 1000;
-const FEW_MATCHES = 4000;
-
-/**
- * Judged from the latest tickets. The planner assumes that matches are spread evenly, and would read
- * the whole history for a word that was common only long ago.
- */
-async function seemRare(db: Db, patterns: string[]): Promise<boolean> {
-  const [sample] = await runPrepared(
-    db,
-    sql<{ matches: number; total: number }>`
-      select count(*) filter (where "searchText" like all(${patterns})) as matches,
-        (select "nextTicketNumber" from helpdesks) as total
-      from (select "searchText" from tickets order by "updatedAt" desc
-        limit ${sql.lit(SAMPLED_TICKETS)}) latest`,
-  );
-  return (sample!.matches / SAMPLED_TICKETS) * sample!.total < FEW_MATCHES;
-}
-
-async function search(db: Db, listing: Listing, typed: string): Promise<Ticket[]> {
-  const { words, number } = parseSearch(typed);
-  if (words.length === 0) return findTickets(db, listing);
-
-  const isFirstPageOfNumber = number !== null && !listing.after;
-  const named = isFirstPageOfNumber
-    ? await findTickets(db, { ...listing, also: [sql`number = ${number}`] })
-    : [];
-
-  const patterns = indexPatterns(words);
-  const fewMatch = patterns.length > 0 && (await seemRare(db, patterns));
-  const also = [...words.map(holdsWord), ...(fewMatch ? patterns.map(fitsPattern) : [])];
-  if (number !== null) also.push(sql`number <> ${number}`);
-  const others = await findTickets(db, { ...listing, also, fewMatch });
-  return [...named, ...others];
-}
+import { placeSchema } from './findTickets';
+import { searchTickets } from './searchTickets';
 
 export async function listTicketPage(
   db: Db,
@@ -57,7 +20,8 @@ export async function listTicketPage(
   now: string,
 ): Promise<Page<Ticket>> {
   const after = pageStart(placeSchema, cursor);
-  const found = await search(db, { viewer, now, query, after, limit: LIMITS.pageSize + 1 }, q);
+  const listing = { viewer, now, query, after, limit: LIMITS.pageSize + 1 };
+  const found = await searchTickets(db, listing, q);
   const items = found.slice(0, LIMITS.pageSize);
   const hasMore = found.length > items.length;
   return { items, nextCursor: hasMore ? encodeCursor(placeSchema.parse(items.at(-1))) : null };
