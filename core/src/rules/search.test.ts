@@ -33,6 +33,11 @@ it.each(['12', '#12', ' # 12 ', '１２'])('puts ticket 12 first for "%s"', (q) 
   expect(search(q, later, { number: 12 }, { number: 112 })).toEqual([12, 13]);
 });
 
+it.each(['Re: [#12] No heat', '#12 printer'])('finds the ticket that "%s" names', (q) => {
+  const quoting = { number: 13, subject: q, updatedAt: NOW };
+  expect(search(q, quoting, { number: 12 }, { number: 1, subject: 'Room 12' })).toEqual([12, 13]);
+});
+
 it('finds a subject by any part of it, in either case', () => {
   const text = fc.string({ unit: fc.constantFrom(..."aZ éÜßøİıΣςЙ經が😀'-") });
   fc.assert(

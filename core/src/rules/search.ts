@@ -55,7 +55,9 @@ export function parseSearch(typed: string): Search {
   const folded = foldText(typed.includes('@') ? normaliseEmail(typed) : typed);
   const digits = /^#? ?(\d{1,9})$/.exec(folded)?.[1];
   if (digits) return { words: [digits], number: Number(digits) };
-  return { words: folded.split(' ').filter(Boolean), number: null };
+  // As in the pasted subject of a customer's answer: `Re: [#12] No heat`.
+  const quoted = /#(\d{1,9})\b/.exec(folded)?.[1];
+  return { words: folded.split(' ').filter(Boolean), number: quoted ? Number(quoted) : null };
 }
 
 /** A phone number matches however it is spaced. */
