@@ -3,6 +3,7 @@ import {
   pageOf,
   savedReplyInputSchema,
   savedReplySchema,
+  type SavedReply,
   type User,
 } from '@rovedesk/core';
 import type { Db } from '../db/database';
@@ -22,6 +23,18 @@ async function assertMayChange(db: Db, user: User, id: string): Promise<void> {
   }
 }
 
+/** A save whose answer was lost is tried again, and must not leave two. */
+async function addOnce(db: Db, content: Omit<SavedReply, 'id'>): Promise<SavedReply> {
+  const same = await db
+    .selectFrom('saved_replies')
+    .selectAll()
+    .where((row) => row.and(content))
+    .executeTakeFirst();
+  return (
+    same ?? db.insertInto('saved_replies').values(content).returningAll().executeTakeFirstOrThrow()
+  );
+}
+
 export const savedReplyRoutes: Routes = async (app, { db }) => {
   app.get('/saved-replies', { schema: { response: { 200: pageOf(savedReplySchema) } } }, () =>
     db.selectFrom('saved_replies').selectAll().orderBy('title').execute().then(onlyPage),
@@ -30,14 +43,8 @@ export const savedReplyRoutes: Routes = async (app, { db }) => {
   app.post(
     '/saved-replies',
     { schema: { body: savedReplyInputSchema, response: { 201: savedReplySchema } } },
-    async ({ user, body }, reply) => {
-      const saved = await db
-        .insertInto('saved_replies')
-        .values({ ...body, authorId: user.id })
-        .returningAll()
-        .executeTakeFirstOrThrow();
-      return reply.status(201).send(saved);
-    },
+    async ({ user, body }, reply) =>
+      reply.status(201).send(await addOnce(db, { ...body, authorId: user.id })),
   );
 
   app.patch(

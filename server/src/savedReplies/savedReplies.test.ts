@@ -32,3 +32,9 @@ test.each(['author', 'admin'])('the %s can edit and delete it', async (who) => {
   expect((await client.delete(path)).status).toBe(204);
   expect((await client.patch(path, greeting)).status).toBe(404);
 });
+
+test('saving the same reply again leaves one', async () => {
+  const [first, again] = [await save(), await save()];
+  expect(again).toEqual(first);
+  expect(await listed()).toEqual([first]);
+});
