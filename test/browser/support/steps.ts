@@ -30,7 +30,9 @@ export async function signIn(
 
 /** Waits until the app itself is saved, so that `page.reload()` then works as a restart. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  // Not `controller`: a page that was loading just as the worker took over never gets one.
+  const workerState = async () => (await navigator.serviceWorker.ready).active?.state;
+  await expect.poll(() => page.evaluate(workerState)).toBe('activated');
   await page.context().setOffline(true);
 }
 
