@@ -1,3 +1,4 @@
+export * from './leftToRight';
 export * from './limits';
 export * from './api/auth';
 export * from './api/fields';

@@ -1,3 +1,4 @@
+import { leftToRight } from '../leftToRight';
 import type { Refusal } from './commands';
 
 const conflict = (code: string, message: string): Refusal => ({ status: 409, code, message });
@@ -24,10 +25,10 @@ export const REFUSALS = {
 } satisfies Record<string, Refusal>;
 
 export const alreadyTaken = (name: string): Refusal =>
-  conflict('already_taken', `${name} already has this ticket.`);
+  conflict('already_taken', leftToRight(`${name} already has this ticket.`));
 
 export const inactiveAssignee = (name: string): Refusal => ({
-  ...invalid('assigneeId', `${name} is deactivated. Choose someone else.`),
+  ...invalid('assigneeId', leftToRight(`${name} is deactivated. Choose someone else.`)),
   status: 409,
   code: 'inactive_assignee',
 });

@@ -1,5 +1,6 @@
 import {
   customerSearchText,
+  leftToRight,
   ticketSearchText,
   type Notification,
   type NotificationKind,
@@ -89,7 +90,10 @@ const DEEDS: Record<NotificationKind, string> = {
 // The text is finished in SQL because a new ticket's number is taken in the same statement.
 function notifyStep({ actor }: TicketWrite, { ticket, alerts }: Decision): Step {
   if (alerts.length === 0) return sql`select where false`;
-  const worded = alerts.map((alert) => ({ ...alert, deed: `${actor?.name} ${DEEDS[alert.kind]}` }));
+  const worded = alerts.map((alert) => ({
+    ...alert,
+    deed: leftToRight(`${actor?.name} ${DEEDS[alert.kind]}`),
+  }));
   return sql`
     insert into notifications ("userId", "ticketId", kind, text, "createdAt")
     select "userId", ${ticket.id}, kind,

@@ -45,7 +45,7 @@ function Line({ icon, text, time, children }: LineProps): ReactNode {
     <View style={styles.line}>
       <Icon name={icon} size={16} />
       <View style={styles.body}>
-        <Text variant="caption" color="textMuted" style={styles.text}>
+        <Text variant="caption" color="textMuted">
           <Text variant="caption" color="textSecondary">
             {text}
           </Text>
@@ -112,6 +112,4 @@ export function ActionLine({
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', gap: space.sm, paddingHorizontal: space.md, paddingVertical: 6 },
   body: { flex: 1, gap: space.xs },
-  // A sentence that starts with a right-to-left name would otherwise run from the right.
-  text: { writingDirection: 'ltr' },
 });
