@@ -6,6 +6,7 @@ export interface JobPayloads {
   mail_alerts: { userId: string; notificationIds: string[] };
   mail_invitation: { userId: string };
   mail_reply: { commentId: string };
+  mail_undelivered: { commentId: string };
 }
 
 export type Job = {

@@ -2,6 +2,7 @@ import type { Task as WorkerTask } from 'graphile-worker';
 import type { JobPayloads } from '../db/jobs';
 import { deliverReply } from '../mail/deliverReply';
 import { MailRefused } from '../mail/mailer';
+import { reportUndelivered } from '../mail/reportUndelivered';
 import { sendInvitation } from '../mail/sendInvitation';
 import { sendMissedAlerts } from '../notifications/missedAlerts';
 import { markAsRunning } from './abandonedJobs';
@@ -28,5 +29,6 @@ export function taskList(context: JobContext): Record<keyof JobPayloads, WorkerT
     mail_alerts: inTransaction<'mail_alerts'>(sendMissedAlerts),
     mail_invitation: inTransaction<'mail_invitation'>(sendInvitation),
     mail_reply: inTransaction<'mail_reply'>(deliverReply),
+    mail_undelivered: inTransaction<'mail_undelivered'>(reportUndelivered),
   };
 }

@@ -83,6 +83,7 @@ export const deliverReply: Task<'mail_reply'> = async (context, payload, attempt
   } catch (error) {
     if (!(error instanceof MailRefused) && attempt < ATTEMPTS_BEFORE_UNDELIVERED) throw error;
     log.warn({ ...payload, reason: String(error) }, 'Reply undelivered');
+    await enqueueJob(db, { name: 'mail_undelivered', payload });
     return recordDelivery(db, reply, 'undelivered');
   }
   await recordDelivery(db, reply, 'sent');

@@ -48,6 +48,20 @@ test('a reply refused for good is undelivered until it is resent, and then goes 
   expect(await server.runJobs()).toEqual([]);
 });
 
+test('the author of an undelivered reply is told, again after a resend that fails', async () => {
+  server.mailbox.refuse(CUSTOMER, 'forGood');
+  const [first] = await server.runJobs();
+  expect(first).toMatchObject({
+    recipients: [server.admin.email],
+    subject: "Your reply to #1 wasn't delivered",
+    text: expect.stringContaining(`${PUBLIC_URL}/app${path}\n`),
+  });
+
+  await resend();
+  const [second] = await server.runJobs();
+  expect(second.messageId).not.toBe(first.messageId);
+});
+
 test('a replayed resend queues nothing', async () => {
   const key = withKey();
   server.mailbox.refuse(CUSTOMER, 'forGood');

@@ -21,10 +21,6 @@ export interface Mailer {
 
 export class MailRefused extends Error {}
 
-/** `key` is the same for the same content, so that a mail sent again after a crash shows once. */
-export const messageIdFor = (key: string, publicUrl: string): string =>
-  `<${key}@${new URL(publicUrl).hostname}>`;
-
 interface SmtpFailure {
   code?: string;
   command?: string;

@@ -1,4 +1,5 @@
-import { messageIdFor, type Mail } from './mailer';
+import type { Mail } from './mailer';
+import { messageIdFor } from './references';
 
 /** All that a customer's mail is made from. No note of any kind is in it. */
 export interface Reply {

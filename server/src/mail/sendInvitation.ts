@@ -1,5 +1,5 @@
 import type { Task } from '../jobs/context';
-import { messageIdFor } from './mailer';
+import { messageIdFor } from './references';
 
 export const sendInvitation: Task<'mail_invitation'> = async (context, { userId }) => {
   const { db, mailer, publicUrl } = context;

@@ -3,7 +3,7 @@ import { sql } from 'kysely';
 import { USER_COLUMNS } from '../db/columns';
 import { enqueueJob, type JobPayloads } from '../db/jobs';
 import type { Sweep, Task } from '../jobs/context';
-import { messageIdFor } from '../mail/mailer';
+import { messageIdFor, ticketLink } from '../mail/references';
 import { inSightOf } from './inbox';
 
 const MISSED_AFTER_MS = 2 * MINUTE_MS;
@@ -43,7 +43,7 @@ export const sendMissedAlerts: Task<'mail_alerts'> = async (context, payload) =>
   const [first, ...others] = alerts;
   if (!first) return;
 
-  const links = alerts.map(({ text, ticketId }) => `${text}\n${publicUrl}/app/tickets/${ticketId}`);
+  const links = alerts.map(({ text, ticketId }) => `${text}\n${ticketLink(ticketId, publicUrl)}`);
   await mailer.send({
     to: user.email,
     messageId: messageIdFor(`alerts.${payload.notificationIds[0]}`, publicUrl),
