@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { MINUTE_MS } from '@rovedesk/core';
+import { comment } from './support/composing';
 import { expect, test } from './support/fixtures';
 import { button, field, goOffline, goOnline, shown, signIn, tab } from './support/steps';
 
@@ -89,6 +90,23 @@ test('a comment is pushed to the assignee once, and not to its author', async ({
   await expect.poll(toAnn.raised).toEqual(later);
   await expect.poll(toBo.raised).toEqual(later);
   expect(await toAnn.pushes()).toBe(1);
+});
+
+test("a comment's alert opens the ticket at that comment", async ({ server, team, openApp }) => {
+  const author = await team.addUser({ name: 'محمد عبد الله' });
+  const { id } = await team.addTicket({ assigneeId: team.bo.id });
+  const note = (user, body) =>
+    server.as(user).post(`/tickets/${id}/comments`, { body, isPrivate: true });
+  for (let count = 0; count < 30; count += 1) {
+    await (count === 20 ? note(author, 'The key is next door') : note(team.bo, 'Nothing new'));
+  }
+  const page = await openApp(team.bo);
+  await tab(page, 'Notifications').click();
+
+  const alert = shown(page, 'commented on #1');
+  await expect(alert).toHaveCSS('direction', 'ltr');
+  await alert.click();
+  await expect(comment(page, 'The key is next door')).toBeInViewport({ ratio: 0.9 });
 });
 
 test("after a sign-out, the next user gets none of the last one's alerts", async ({

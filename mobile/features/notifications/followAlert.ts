@@ -1,11 +1,14 @@
 import type { Notification } from '@rovedesk/core';
 import { openTicket } from '@/navigation/openTicket';
 import type { Thunk } from '@/store/types';
+import { commentFollowed } from './notificationsSlice';
 import { markRead } from './syncNotifications';
 
 export const followAlert =
-  ({ ticketId }: Notification): Thunk =>
+  (notification: Notification): Thunk =>
   (dispatch, getState) => {
+    const { kind, ticketId } = notification;
+    if (kind === 'comment') dispatch(commentFollowed(notification));
     // A ticket marks its notifications as it opens, which one that is open already won't do.
     if (getState().notifications.openTicketId === ticketId) void dispatch(markRead({ ticketId }));
     openTicket(ticketId);

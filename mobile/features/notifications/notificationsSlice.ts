@@ -25,6 +25,8 @@ export interface NotificationsState extends z.infer<typeof savedNotificationsSch
   /** Undefined until the newest page was fetched since the last start or resync. */
   nextCursor?: string | null;
   openTicketId?: string;
+  /** A tapped alert whose comment is yet to be scrolled to. */
+  followed?: Notification;
 }
 
 const EMPTY: NotificationsState = {
@@ -72,6 +74,13 @@ const slice = createSlice({
     },
     ticketClosed(state, { payload }: PayloadAction<string>) {
       if (state.openTicketId === payload) state.openTicketId = undefined;
+      if (state.followed?.ticketId === payload) state.followed = undefined;
+    },
+    commentFollowed(state, { payload }: PayloadAction<Notification>) {
+      state.followed = payload;
+    },
+    commentReached(state) {
+      state.followed = undefined;
     },
   },
   extraReducers: (builder) =>
@@ -93,8 +102,16 @@ const slice = createSlice({
 });
 
 export const notificationsReducer = slice.reducer;
-export const { newestReceived, olderReceived, readHere, readsSent, ticketOpened, ticketClosed } =
-  slice.actions;
+export const {
+  newestReceived,
+  olderReceived,
+  readHere,
+  readsSent,
+  ticketOpened,
+  ticketClosed,
+  commentFollowed,
+  commentReached,
+} = slice.actions;
 
 export const selectUnreadCount = (state: RootState): number => state.notifications.unreadCount ?? 0;
 

@@ -2,6 +2,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useRef, useState, type Ref } from 'react';
 import type { ScrollViewProps } from 'react-native';
 import type { TimelineEntry } from '../../data/timelineSelectors';
+import { useAlertedComment } from './useAlertedComment';
 
 /** An end that is nearer than this is one flick away, and needs no button. */
 const FAR = 600;
@@ -13,6 +14,7 @@ export type End = 'latest' | 'top';
 interface TimelineScroll {
   listProps: Pick<ScrollViewProps, 'onScroll' | 'onLayout' | 'onContentSizeChange'> & {
     ref: Ref<FlashListRef<TimelineEntry>>;
+    onLoad: () => void;
   };
   /** The end that is worth a button. */
   farEnd: End | undefined;
@@ -66,11 +68,15 @@ export function useTimelineScroll(entries: readonly TimelineEntry[]): TimelineSc
   });
   useEffect(() => follow(), [entries]);
 
+  const [loaded, setLoaded] = useState(false);
+  useAlertedComment(entries, loaded, (index) => void list.current?.scrollToIndex({ index }));
+
   return {
     farEnd: jumping ? undefined : farEnd,
     jumpTo,
     listProps: {
       ref: list,
+      onLoad: () => setLoaded(true),
       onScroll: ({ nativeEvent }) => measured({ offset: nativeEvent.contentOffset.y }),
       onLayout: ({ nativeEvent }) => resized({ viewport: nativeEvent.layout.height }),
       onContentSizeChange: (_width, content) => resized({ content }),
