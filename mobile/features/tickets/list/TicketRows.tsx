@@ -8,6 +8,7 @@ import {
 import { useCallback, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCell } from '@/components/layout/ListCell';
+import { useSingleTap } from '@/hooks/useSingleTap';
 import { openTicket, useOpenTicketId } from '@/navigation/openTicket';
 import { space } from '@/theme';
 import type { TicketList } from '../data/useTicketList';
@@ -39,7 +40,7 @@ export function TicketRows({
 }: Props): ReactNode {
   const rows = useRef<FlashListRef<string>>(null);
   const openId = useOpenTicketId();
-  const take = useTake();
+  const take = useSingleTap(useTake());
 
   useScrollToTop(rows);
   useLayoutEffect(() => rows.current?.scrollToTop({ animated: false }), [queryKey]);
