@@ -40,6 +40,36 @@ test('a swipe with a mouse takes the ticket without opening it', async ({ team, 
   expect(page.url()).not.toContain(ticket.id);
 });
 
+test('a double tap on Take leaves the ticket that slides under the finger', async ({
+  server,
+  team,
+  openApp,
+}) => {
+  const [last, next, top] = [
+    await team.addTicket(),
+    await team.addTicket(),
+    await team.addTicket(),
+  ];
+  const page = await openApp(team.ann);
+  await chip(page, 'Unassigned, 3').click();
+  const start = await page.evaluate(() => performance.now());
+  // The page's stopwatch is set by hand, so the gaps are the same on any machine.
+  async function takeAt(ms: number, { number }) {
+    await page.evaluate((now) => void (performance.now = () => now), start + ms);
+    await button(page, `Take #${number}`).tap();
+  }
+
+  await takeAt(0, top);
+  await expectRows(page, [next, last]);
+  await takeAt(300, next);
+  await takeAt(900, last);
+
+  await expect
+    .poll(async () => (await server.as(team.ann).get('/tickets?filter=unassigned')).items)
+    .toMatchObject([{ id: next.id }]);
+  await expectRows(page, [next]);
+});
+
 test('of two agents who take one ticket, one has it and the other is told who', async ({
   server,
   team,
@@ -78,9 +108,41 @@ test("a manager hands out a colleague's whole queue", async ({ server, team, ope
   await expect
     .poll(async () => (await server.as(team.ann).get('/tickets?filter=my_open')).items)
     .toHaveLength(3);
+  await expect(shown(page, 'No tickets here.')).toBeVisible();
+  await expect(shown(page, 'Your filters hide 3 tickets.')).toBeVisible();
   await button(page, 'Clear filters').click();
   await expect(row(page, first)).toHaveAccessibleName(/Assigned to Ann Agent/);
 });
+
+for (const [action, choice] of [
+  ['Assign', /^Mia Manager/],
+  ['Priority', 'Urgent'],
+] as const) {
+  test(`Undo after a bulk ${action} gives each ticket back what it had`, async ({
+    server,
+    team,
+    openApp,
+  }) => {
+    const tickets = [
+      await team.addTicket({ assigneeId: team.bo.id, priority: 'low' }),
+      await team.addTicket({ assigneeId: team.ann.id, priority: 'high' }),
+      await team.addTicket(),
+    ];
+    const page = await openApp(team.admin);
+    await chip(page, 'All open, 3').click();
+    await button(page, 'Select tickets').click();
+    await button(page, 'Select all').click();
+    await button(page, action).click();
+    await radio(page, choice).click();
+    await button(page, 'Undo').click();
+
+    for (const { id, assigneeId, status, priority, dueAt } of tickets) {
+      await expect
+        .poll(() => server.as(team.admin).get(`/tickets/${id}`))
+        .toMatchObject({ assigneeId, status, priority, dueAt, revision: 3 });
+    }
+  });
+}
 
 test('a long press selects tickets, to change their priority or resolve them', async ({
   server,

@@ -34,6 +34,8 @@ export const ticketList = {
     search: "Try a word of the subject, a number or part of the customer's e-mail.",
     offline: 'Only the tickets saved on this device were checked.',
     narrowed: 'Nothing matches the filters that are on.',
+    hidden_one: 'Your filters hide {{count}} ticket.',
+    hidden_other: 'Your filters hide {{count}} tickets.',
   },
   seeUnassigned: 'See {{count}} unassigned',
   create: 'Create a ticket',
@@ -50,5 +52,7 @@ export const ticketList = {
     unassigned_other: '{{count}} tickets unassigned.',
     prioritised_one: '{{count}} ticket set to {{priority}}.',
     prioritised_other: '{{count}} tickets set to {{priority}}.',
+    notUndone_one: "{{count}} ticket has changed since, and wasn't put back.",
+    notUndone_other: "{{count}} tickets have changed since, and weren't put back.",
   },
 } as const;

@@ -1,4 +1,4 @@
-import { isOpen, type Priority, type Ticket, type TicketChanges } from '@rovedesk/core';
+import { isOpen, type Priority, type Ticket } from '@rovedesk/core';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -9,9 +9,11 @@ import { selectDirectory } from '@/features/directory/selectors';
 import { ResolveDialog } from '@/features/resolve/ResolveDialog';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useAppSelector } from '@/store/hooks';
+import type { AsyncThunk } from '@/store/types';
 import { space } from '@/theme';
 import { updateTickets } from '../data/ticketActions';
 import { selectTicket } from '../data/ticketSelectors';
+import { undoChange, type UndoableChange } from '../data/undoChange';
 import { AssigneeSheet } from '../parts/AssigneeSheet';
 import { fieldText } from '../parts/fieldText';
 import { PrioritySheet } from '../parts/PrioritySheet';
@@ -43,10 +45,19 @@ export function BulkActions({ selected, onDone }: Props): ReactNode {
   const count = tickets.length;
   const close = (): void => setAsking(undefined);
 
-  async function change(changes: TicketChanges, text: string): Promise<void> {
+  async function change(changes: UndoableChange, text: string): Promise<void> {
     const ids = tickets.map(({ id }) => id);
     if (!(await attempt(updateTickets(ids, changes)))) return;
-    showToast({ kind: 'success', text });
+    const undo: AsyncThunk = async (dispatch) => {
+      const left = await dispatch(undoChange(tickets, changes));
+      if (left === 0) return;
+      showToast({ kind: 'error', text: t('ticketList.selection.notUndone', { count: left }) });
+    };
+    showToast({
+      kind: 'success',
+      text,
+      action: { label: t('common.undo'), onPress: () => attempt(undo) },
+    });
     onDone();
   }
 

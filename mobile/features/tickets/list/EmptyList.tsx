@@ -19,13 +19,19 @@ export function EmptyList({ list, searching, view, onChange }: Props): ReactNode
   const navigation = useNavigation();
   const online = useAppSelector(selectOnline);
   const unassigned = useAppSelector((state) => selectFilterCounts(state).unassigned);
+  const onChip = useAppSelector((state) =>
+    view.filter === 'resolved' ? 0 : selectFilterCounts(state)[view.filter],
+  );
 
   function nextStep(): Pick<ComponentProps<typeof EmptyState>, 'hint' | 'action'> {
     if (searching) return { hint: t(`ticketList.emptyHint.${online ? 'search' : 'offline'}`) };
     if (appliedNarrowings(view).length > 0) {
       const onPress = (): void => onChange(withoutNarrowing(view));
       return {
-        hint: t('ticketList.emptyHint.narrowed'),
+        hint:
+          onChip > 0
+            ? t('ticketList.emptyHint.hidden', { count: onChip })
+            : t('ticketList.emptyHint.narrowed'),
         action: { label: t('ticketList.view.clear'), onPress },
       };
     }

@@ -5,21 +5,13 @@ import { useStore } from 'react-redux';
 import { showToast } from '@/components/ui/Toast';
 import { selectMe } from '@/features/directory/selectors';
 import { useAttempt } from '@/hooks/useAttempt';
-import type { AsyncThunk, RootState } from '@/store/types';
+import type { RootState } from '@/store/types';
 import { takeTicket, updateTicket } from '../data/ticketActions';
 import { selectTicket } from '../data/ticketSelectors';
+import { undoOf } from '../data/undoChange';
 import { ticketNumber } from './ticketNumber';
 
 export const canBeTaken = (ticket: Ticket): boolean => isOpen(ticket) && ticket.assigneeId === null;
-
-/** Taking a new ticket opened it, so the undo makes it new again. */
-const undoTake = ({ id, status }: Ticket, myId: string): AsyncThunk =>
-  updateTicket(
-    id,
-    status === 'new'
-      ? { assigneeId: null, status, onlyIf: { assigneeId: myId, status: 'open' } }
-      : { assigneeId: null, onlyIf: { assigneeId: myId } },
-  );
 
 /** Takes a ticket, and offers to give it back. */
 export function useTake(): (ticketId: string) => Promise<void> {
@@ -31,7 +23,7 @@ export function useTake(): (ticketId: string) => Promise<void> {
       const before = store.getState();
       const ticket = selectTicket(before, ticketId);
       if (!ticket || !(await attempt(takeTicket(ticketId)))) return;
-      const undo = undoTake(ticket, selectMe(before).id);
+      const undo = updateTicket(ticketId, undoOf(ticket, { assigneeId: selectMe(before).id }));
       showToast({
         kind: 'success',
         text: t('tickets.take.done', { ticket: ticketNumber(ticket) }),
