@@ -1,6 +1,7 @@
 import { signInCodeIn } from '../../dev/mailbox';
+import { createHelpdesk } from '../support/helpdesk';
 import { expect, test } from './support/fixtures';
-import { button, field, radio, shown, tab } from './support/steps';
+import { button, field, radio, shown, signIn, tab } from './support/steps';
 
 test('the first person sets up the helpdesk, becomes its admin and has no tickets', async ({
   server,
@@ -30,6 +31,21 @@ test('set-up resumes after a reload, without a new code', async ({ openApp }) =>
   await page.reload();
   await field(page, 'Helpdesk name').fill('Harbour Support');
   await button(page, 'Create helpdesk').click();
+  await expect(shown(page, 'No tickets here.')).toBeVisible();
+});
+
+test('the second to finish set-up is sent to sign-in, and gets in once invited', async ({
+  server,
+  openApp,
+}) => {
+  const second = { email: 'second@harbour.example' };
+  const page = await openApp(second);
+  await field(page, 'Helpdesk name').fill('Harbour Support');
+  await (await createHelpdesk(server.db())).addUser(second);
+  await button(page, 'Create helpdesk').click();
+
+  await expect(shown(page, 'Someone else set up this helpdesk first.')).toBeVisible();
+  await signIn(page, server, second);
   await expect(shown(page, 'No tickets here.')).toBeVisible();
 });
 

@@ -20,7 +20,7 @@ export const storedAccountSchema = accountSchema.or(
   accountSchema.extend({ user: z.null(), helpdesk: z.null() }),
 );
 
-export type SignOutReason = 'disabled' | 'requested';
+export type SignOutReason = 'disabled' | 'requested' | 'alreadySetUp';
 
 export interface SessionState {
   /** `unavailable`: the phone's storage could not be read, which is not a sign-out. */

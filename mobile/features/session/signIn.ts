@@ -1,11 +1,11 @@
 import { sessionSchema, type Session, type Setup, type Verification } from '@rovedesk/core';
 import { anyReply, callApi } from '@/features/connection/callApi';
-import { ignoreFailure, throwStorageFailure } from '@/store/Failure';
+import { ignoreFailure, isFailure, throwStorageFailure } from '@/store/Failure';
 import { encodeRow } from '@/store/storedFormat';
 import type { AsyncThunk } from '@/store/types';
 import { endSession } from './endSession';
 import { restoreSession } from './restoreSession';
-import { ACCOUNT_KEY } from './sessionSlice';
+import { ACCOUNT_KEY, type SignOutReason } from './sessionSlice';
 
 export const beginSession =
   ({ token, user, helpdesk }: Session): AsyncThunk =>
@@ -34,11 +34,23 @@ const openSession =
 export const verifyCode = (verification: Verification): AsyncThunk =>
   openSession('/auth/verify', verification);
 
-export const setUpHelpdesk = (setup: Setup): AsyncThunk => openSession('/setup', setup);
+export const signOut =
+  (reason: SignOutReason = 'requested'): AsyncThunk =>
+  (dispatch) => {
+    dispatch(callApi({ method: 'POST', url: '/auth/sign-out', data: {} }, anyReply)).catch(
+      ignoreFailure,
+    );
+    return dispatch(endSession(reason));
+  };
 
-export const signOut = (): AsyncThunk => (dispatch) => {
-  dispatch(callApi({ method: 'POST', url: '/auth/sign-out', data: {} }, anyReply)).catch(
-    ignoreFailure,
-  );
-  return dispatch(endSession('requested'));
-};
+/** Whoever finishes second has nothing left to set up, and goes back to sign-in. */
+export const setUpHelpdesk =
+  (setup: Setup): AsyncThunk =>
+  async (dispatch) => {
+    try {
+      await dispatch(openSession('/setup', setup));
+    } catch (error) {
+      if (!isFailure(error, 'refused') || error.refusal?.code !== 'already_set_up') throw error;
+      await dispatch(signOut('alreadySetUp'));
+    }
+  };

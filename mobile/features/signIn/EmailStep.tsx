@@ -20,7 +20,7 @@ interface Props {
 
 export function EmailStep({ onSent }: Props): ReactNode {
   const { t } = useTranslation();
-  const wasDisabled = useAppSelector((state) => state.session.signOutReason === 'disabled');
+  const signOutReason = useAppSelector((state) => state.session.signOutReason);
   // Only the web app has an origin of its own to call.
   const hasServer = useServices().apiUrl !== '' || Platform.OS === 'web';
   const { send, busy, error } = useRequest();
@@ -31,10 +31,12 @@ export function EmailStep({ onSent }: Props): ReactNode {
   const submit = handleSubmit(async ({ email }) => {
     if (await send(requestCode(email))) onSent(email);
   });
-  const problem = error ?? (wasDisabled && !formState.isSubmitted && t('signIn.disabled'));
+  const whyHere = formState.isSubmitted ? null : signOutReason;
+  const problem = error ?? (whyHere === 'disabled' && t('signIn.disabled'));
 
   return (
     <Welcome title={t('signIn.title')} intro={t('signIn.intro')}>
+      {whyHere === 'alreadySetUp' && <Notice text={t('signIn.alreadySetUp')} />}
       <FormTextField
         control={control}
         name="email"

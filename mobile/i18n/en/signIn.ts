@@ -6,6 +6,7 @@ export const signIn = {
   emailExample: 'you@company.com',
   sendCode: 'Send code',
   disabled: 'Account disabled.',
+  alreadySetUp: 'Someone else set up this helpdesk first. Sign in once they have invited you.',
   noServer:
     "This app was built without its server's address. Ask your admin to build it with ROVEDESK_API_URL set.",
   codeTitle: 'Check your e-mail',
