@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { isAdmin } from '@rovedesk/core';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
+import { onOverlayClosed } from '@/components/ui/openOverlays';
 import { selectMe } from '@/features/directory/selectors';
 import { EditUnsentTicketScreen } from '@/screens/create/EditUnsentTicketScreen';
 import { ListsScreen } from '@/screens/settings/ListsScreen';
@@ -12,6 +13,7 @@ import { SignInCodeScreen } from '@/screens/signIn/SignInCodeScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { useAppSelector } from '@/store/hooks';
 import { useTheme } from '@/theme';
+import { giveBrowserBackToOverlays } from './browserBack';
 import { coveringOptions, hideWhenCovered } from './coveredScreens';
 import { linking } from './linking';
 import { navigationRef, openWaitingTicket } from './openTicket';
@@ -22,6 +24,8 @@ import { TicketDetailRoute } from './ticketRoutes';
 import { useLinkAfterSignIn } from './useLinkAfterSignIn';
 
 const Stack = createNativeStackNavigator<StackParams>();
+
+giveBrowserBackToOverlays();
 
 function useNavigationTheme(): Theme {
   const { scheme, colors } = useTheme();
@@ -40,6 +44,7 @@ export function Navigator(): ReactNode {
     (state) => state.session.status === 'signedIn' && isAdmin(selectMe(state)),
   );
   useLinkAfterSignIn(signedIn);
+  useEffect(() => onOverlayClosed(openWaitingTicket), []);
 
   return (
     <NavigationContainer

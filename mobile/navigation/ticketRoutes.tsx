@@ -2,8 +2,9 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useAfterOverlays } from '@/components/ui/openOverlays';
 import { TicketDetail } from '@/features/tickets/detail/TicketDetail';
 import { useIsWide } from '@/hooks/useIsWide';
 import { TicketDetailScreen } from '@/screens/tickets/TicketDetailScreen';
@@ -13,6 +14,7 @@ import { openTicket, TicketBesideList } from './openTicket';
 import type { StackProps, TabParams } from './routes';
 
 // When a window is resized or a tablet turned, each of these hands its ticket to the other.
+// That would drop an open sheet or dialog, so they wait for it to close.
 
 /** The list, and on a wide screen the open ticket beside it. */
 export function TicketsRoute({
@@ -24,20 +26,21 @@ export function TicketsRoute({
   const wide = useIsWide();
   const focused = useIsFocused();
   const ticketId = route.params?.ticketId;
+  const handsOver = useAfterOverlays(!wide && focused && ticketId !== undefined);
 
   useEffect(() => {
-    if (wide || !focused || !ticketId) return;
+    if (!handsOver || !ticketId) return;
     navigation.setParams({ ticketId: undefined });
     openTicket(ticketId);
-  }, [wide, focused, ticketId, navigation]);
+  }, [handsOver, ticketId, navigation]);
 
   return (
     <View style={styles.panes}>
       <View style={[styles.pane, wide && styles.list]}>
         <TicketBesideList value={ticketId}>{LIST}</TicketBesideList>
       </View>
-      {wide && (
-        <View style={styles.ticket}>
+      {(wide || (focused && ticketId !== undefined)) && (
+        <View style={wide ? styles.ticket : StyleSheet.absoluteFill}>
           {ticketId ? (
             <TicketDetail
               key={ticketId}
@@ -64,10 +67,11 @@ export function TicketDetailRoute(props: StackProps<'TicketDetail'>): ReactNode 
   const wide = useIsWide();
   const focused = useIsFocused();
   const { ticketId } = props.route.params;
+  const handsOver = useAfterOverlays(wide && focused);
 
   useEffect(() => {
-    if (wide && focused) openTicket(ticketId);
-  }, [wide, focused, ticketId]);
+    if (handsOver) openTicket(ticketId);
+  }, [handsOver, ticketId]);
 
   return <TicketDetailScreen {...props} />;
 }

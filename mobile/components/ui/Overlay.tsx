@@ -3,8 +3,8 @@ import { Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureRoot } from '@/components/gestures/GestureRoot';
 import { KeyboardAvoidingView } from '@/components/layout/keyboard';
 import { themedStyles } from '@/theme';
+import { useListedAsOpen } from './openOverlays';
 import { ToastHost } from './Toast';
-import { useBrowserBack } from './useBrowserBack';
 
 interface Props {
   label: string;
@@ -20,7 +20,7 @@ const OnAnotherOverlay = createContext(false);
 /** What sheets and dialogs stand on: it dims the app, holds the focus and avoids the keyboard. */
 export function Overlay({ label, onClose, dialog, children }: Props): ReactNode {
   const styles = useStyles();
-  useBrowserBack(onClose);
+  useListedAsOpen(onClose);
   // When two nested modals close together, iOS leaves the outer one frozen over the app.
   const sharesModal = use(OnAnotherOverlay) && Platform.OS === 'ios';
   const layer = (

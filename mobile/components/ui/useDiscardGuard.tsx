@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Dialog } from './Dialog';
+import { useAskBeforeUnload } from './useAskBeforeUnload';
 
 interface Guard {
   close: () => void;
@@ -12,6 +13,7 @@ interface Guard {
 export function useDiscardGuard(dirty: boolean, onClose: () => void): Guard {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  useAskBeforeUnload(dirty);
   return {
     close: dirty ? () => setAsking(true) : onClose,
     question: asking && (

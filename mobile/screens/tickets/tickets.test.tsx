@@ -1,6 +1,7 @@
 import { act, fireEventAsync, renderAsync, screen, waitFor } from '@testing-library/react-native';
 import { Linking, RefreshControl } from 'react-native';
 import { App } from '@/App';
+import { openTicket } from '@/navigation/openTicket';
 import { startWorkday } from '../../../test/app/workday';
 
 async function openTickets() {
@@ -56,4 +57,45 @@ test('the customer card dials, and says so on a device that has no dialler', asy
 
   expect(openURL).toHaveBeenCalledWith('tel:0301234');
   expect(await screen.findByText('No app on this device can open that.')).toBeOnTheScreen();
+});
+
+describe('through a sheet', () => {
+  const press = async (label: string | RegExp) =>
+    fireEventAsync.press(await screen.findByLabelText(label));
+
+  // A sheet warns that its scroll view has no native handle, which is true under Jest.
+  beforeEach(() => jest.spyOn(console, 'warn').mockImplementation(() => {}));
+
+  test('a bulk Undo leaves a ticket that a colleague has moved since, and says so', async () => {
+    const { server, phone, ann, bo, ticket } = await openTickets();
+    const moved = server.addTicket(bo, { assigneeId: ann.id });
+    await act(() => phone.settle());
+    for (const label of ['Select tickets', 'Select all', 'Assign', /^Bo Berg/]) await press(label);
+    await screen.findByText('2 tickets assigned to Bo Berg.');
+    await act(() => phone.settle());
+    server.run(bo, moved.id, { kind: 'update', payload: { assigneeId: null } });
+    await act(() => phone.settle());
+
+    await press('Undo');
+
+    expect(await screen.findByText(/^1 ticket has changed since/)).toBeOnTheScreen();
+    await act(() => phone.settle());
+    const holders = [ticket, moved].map(({ id }) => server.records.get(id)?.ticket.assigneeId);
+    expect(holders).toEqual([ann.id, null]);
+  });
+
+  test("an alert's ticket opens only once typed text has been dealt with", async () => {
+    const { server, phone, bo } = await openTickets();
+    const other = server.addTicket(bo, { description: 'The lift is stuck.' });
+    await act(() => phone.settle());
+    for (const label of [/^#1,/, 'More actions', 'Edit subject']) await press(label);
+    await fireEventAsync.changeText(screen.getByLabelText('Subject'), 'Half typed');
+
+    await act(async () => openTicket(other.id));
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(screen.queryByText(other.description, { includeHiddenElements: true })).toBeNull();
+
+    await press('Discard');
+    expect(await screen.findByText(other.description)).toBeOnTheScreen();
+  });
 });

@@ -1,2 +1,2 @@
 /** On a phone, a modal hears of the back button by itself. */
-export function useBrowserBack(_onBack: () => void): void {}
+export function giveBrowserBackToOverlays(): void {}
