@@ -5,10 +5,9 @@ import { commentFollowed } from './notificationsSlice';
 import { markRead } from './syncNotifications';
 
 export const followAlert =
-  (notification: Notification): Thunk =>
+  ({ kind, ticketId, createdAt }: Notification): Thunk =>
   (dispatch, getState) => {
-    const { kind, ticketId } = notification;
-    if (kind === 'comment') dispatch(commentFollowed(notification));
+    if (kind === 'comment') dispatch(commentFollowed({ ticketId, createdAt }));
     // A ticket marks its notifications as it opens, which one that is open already won't do.
     if (getState().notifications.openTicketId === ticketId) void dispatch(markRead({ ticketId }));
     openTicket(ticketId);

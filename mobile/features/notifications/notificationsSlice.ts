@@ -21,12 +21,14 @@ export const savedNotificationsSchema = z.object({
   unsentReads: z.array(z.string()),
 });
 
+type AlertedComment = Pick<Notification, 'ticketId' | 'createdAt'>;
+
 export interface NotificationsState extends z.infer<typeof savedNotificationsSchema> {
   /** Undefined until the newest page was fetched since the last start or resync. */
   nextCursor?: string | null;
   openTicketId?: string;
-  /** A tapped alert whose comment is yet to be scrolled to. */
-  followed?: Notification;
+  /** The comment of a tapped alert, until it has been scrolled to. */
+  followed?: AlertedComment;
 }
 
 const EMPTY: NotificationsState = {
@@ -76,7 +78,7 @@ const slice = createSlice({
       if (state.openTicketId === payload) state.openTicketId = undefined;
       if (state.followed?.ticketId === payload) state.followed = undefined;
     },
-    commentFollowed(state, { payload }: PayloadAction<Notification>) {
+    commentFollowed(state, { payload }: PayloadAction<AlertedComment>) {
       state.followed = payload;
     },
     commentReached(state) {
