@@ -34,6 +34,15 @@ describe('a new ticket', () => {
     expect(after(undefined, create({ customer })).customer).toEqual({ ...CASEY, phone: '555' });
   });
 
+  it("keeps in its history what it replaced in an existing customer's record", () => {
+    const changesFor = (customer) => run(undefined, create({ customer })).changes;
+    expect(changesFor({ email: CASEY.email, name: 'Kit', phone: CASEY.phone })).toEqual([
+      { field: 'customerName', from: CASEY.name, to: 'Kit' },
+    ]);
+    expect(changesFor({ email: CASEY.email })).toEqual([]);
+    expect(changesFor({ email: 'kit@customer.example', name: 'Kit' })).toEqual([]);
+  });
+
   it('comes once, before any other command', () => {
     expect(run(ticketRecord(), create()).refusal?.code).toBe('id_in_use');
     expect(run(undefined, { kind: 'take' }).refusal?.status).toBe(404);
@@ -113,6 +122,17 @@ describe('history', () => {
     expect(run(ticketRecord(), update({ customer: { email } }))).toMatchObject({
       ticket: { customerId: 'newcomer', customer: { email, name: null, phone: null } },
       changes: [{ field: 'customerEmail', from: CASEY.email, to: email }],
+    });
+  });
+
+  it('names a new customer in a move, and renames no existing one', () => {
+    const kit = { email: 'kit@customer.example', name: 'Kit' };
+    const { ticket, changes } = run(ticketRecord(), update({ customer: kit }));
+    expect(ticket.customer).toMatchObject(kit);
+    expect(changes).toMatchObject([{ field: 'customerEmail' }]);
+    expect(run(ticket, update({ customer: { email: CASEY.email, name: 'C.' } }))).toMatchObject({
+      ticket: { customer: CASEY },
+      changes: [{ field: 'customerEmail' }],
     });
   });
 });

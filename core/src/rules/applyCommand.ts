@@ -1,16 +1,11 @@
-import type { Customer, CustomerInput } from '../api/people';
 import type { NewTicket, TicketChanges } from '../api/ticketWrites';
 import type { Ticket } from '../api/tickets';
 import { checkAssignee, checkCommand } from './checkCommand';
 import { UNNUMBERED, type Command, type CommandContext, type Outcome } from './commands';
-import { correctCustomer, fileUnderCustomer } from './customers';
+import { correctCustomer, fileUnderCustomer, moveToCustomer } from './customers';
 import { changesBetween } from './history';
 import { defaultDueAt, timeAfter } from './lifecycle';
 import { REFUSALS } from './refusals';
-
-function customerAt(input: CustomerInput, { helpdeskId, findCustomer }: CommandContext): Customer {
-  return fileUnderCustomer(input, { helpdeskId, ...findCustomer(input.email) });
-}
 
 function created(
   input: NewTicket & { id: string },
@@ -18,10 +13,12 @@ function created(
   context: CommandContext,
 ): Ticket {
   const { priority = 'normal', assigneeId = null, dueAt = null } = input;
-  const customer = customerAt(input.customer, context);
+  const { helpdeskId, findCustomer } = context;
+  const known = { helpdeskId, ...findCustomer(input.customer.email) };
+  const customer = fileUnderCustomer(input.customer, known);
   return {
     id: input.id,
-    helpdeskId: context.helpdeskId,
+    helpdeskId,
     number: UNNUMBERED,
     subject: input.subject,
     description: input.description,
@@ -94,13 +91,17 @@ function withStatus(ticket: Ticket, changes: TicketChanges, context: CommandCont
   };
 }
 
-function withCustomer(ticket: Ticket, changes: TicketChanges, context: CommandContext): Ticket {
+function withCustomer(
+  ticket: Ticket,
+  changes: TicketChanges,
+  { helpdeskId, findCustomer }: CommandContext,
+): Ticket {
   if (!changes.customer) return ticket;
   const { email = ticket.customer.email } = changes.customer;
   const customer =
     email === ticket.customer.email
       ? correctCustomer(ticket.customer, changes.customer)
-      : customerAt({ ...changes.customer, email }, context);
+      : moveToCustomer({ ...changes.customer, email }, { helpdeskId, ...findCustomer(email) });
   return { ...ticket, customerId: customer.id, customer };
 }
 
@@ -141,14 +142,15 @@ export function applyCommand(
     if (command.kind !== 'create' || !context.actor) return { refusal: REFUSALS.missing };
     const refusal = checkAssignee(command.payload.assigneeId, context);
     if (refusal) return { refusal };
-    return { ticket: created(command.payload, context.actor.id, context), changes: [] };
+    const first = created(command.payload, context.actor.id, context);
+    return { ticket: first, changes: changesBetween(undefined, first, context) };
   }
 
   const refusal = checkCommand(ticket, command, context);
   if (refusal) return { refusal };
 
   const next = effectOf(ticket, command, context);
-  const changes = changesBetween(ticket, next);
+  const changes = changesBetween(ticket, next, context);
   if (changes.length === 0 && (command.kind === 'update' || command.kind === 'take')) {
     return { ticket, changes };
   }

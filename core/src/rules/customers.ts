@@ -2,14 +2,14 @@ import type { Customer, CustomerInput } from '../api/people';
 
 export const CUSTOMER_NAME_PLACEHOLDER = '{{name}}';
 
+/** The record with an address, or just the ids that a new one would get. */
+type KnownCustomer = Pick<Customer, 'id' | 'helpdeskId'> & Partial<Customer>;
+
 /**
- * The customer that a ticket is filed under. `known` is the record with that address, if any.
+ * The customer that a new ticket is filed under.
  * A name or phone that was typed replaces the record's; a blank never erases one.
  */
-export function fileUnderCustomer(
-  input: CustomerInput,
-  known: Pick<Customer, 'id' | 'helpdeskId'> & Partial<Customer>,
-): Customer {
+export function fileUnderCustomer(input: CustomerInput, known: KnownCustomer): Customer {
   return {
     id: known.id,
     helpdeskId: known.helpdeskId,
@@ -17,6 +17,15 @@ export function fileUnderCustomer(
     name: input.name ?? known.name ?? null,
     phone: input.phone ?? known.phone ?? null,
   };
+}
+
+/** The customer that a ticket moves to. What comes with the address only fills their blanks. */
+export function moveToCustomer(input: CustomerInput, known: KnownCustomer): Customer {
+  const { name, phone } = known;
+  return fileUnderCustomer(
+    { ...input, name: name ?? input.name, phone: phone ?? input.phone },
+    known,
+  );
 }
 
 /** A correction of the ticket's own customer, where a blank does erase. */

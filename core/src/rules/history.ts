@@ -1,4 +1,5 @@
 import { HISTORY_FIELDS, type FieldChange, type Ticket } from '../api/tickets';
+import type { CommandContext } from './commands';
 
 function valueOf(ticket: Ticket, field: FieldChange['field']): string | null {
   switch (field) {
@@ -13,11 +14,20 @@ function valueOf(ticket: Ticket, field: FieldChange['field']): string | null {
   }
 }
 
-export function changesBetween(before: Ticket, after: Ticket): FieldChange[] {
-  const movedToAnotherCustomer = before.customer.email !== after.customer.email;
-  return HISTORY_FIELDS.filter(
-    (field) => !(movedToAnotherCustomer && (field === 'customerName' || field === 'customerPhone')),
-  )
-    .map((field) => ({ field, from: valueOf(before, field), to: valueOf(after, field) }))
-    .filter(({ from, to }) => from !== to);
+/** A name or phone is compared with the record at the new address. A new customer has none. */
+export function changesBetween(
+  before: Ticket | undefined,
+  after: Ticket,
+  { findCustomer }: CommandContext,
+): FieldChange[] {
+  const { email } = after.customer;
+  const record = before?.customer.email === email ? before.customer : findCustomer(email);
+  const { name, phone } = { ...after.customer, ...record };
+  const start = before ?? after;
+  const earlier = { ...start, customer: { ...start.customer, name, phone } };
+  return HISTORY_FIELDS.map((field) => ({
+    field,
+    from: valueOf(earlier, field),
+    to: valueOf(after, field),
+  })).filter(({ from, to }) => from !== to);
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { customerInputSchema } from '@rovedesk/core';
+import { customerInputSchema, nameBesideEmail, type TicketChanges } from '@rovedesk/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -11,7 +11,15 @@ const resolver = zodResolver(customerInputSchema.pick({ email: true }));
 
 export function AddressDialog(props: EditProps): ReactNode {
   const { t } = useTranslation();
-  const form = useForm({ resolver, defaultValues: { email: props.ticket.customer.email } });
+  const current = props.ticket.customer.email;
+  const form = useForm({ resolver, defaultValues: { email: current } });
+
+  function toChanges({ email }: { email: string }): TicketChanges {
+    const name = nameBesideEmail(form.getValues('email'));
+    // With the ticket's own address, a name would rename its customer.
+    return { customer: name && email !== current ? { email, name } : { email } };
+  }
+
   return (
     <EditDialog
       {...props}
@@ -20,7 +28,7 @@ export function AddressDialog(props: EditProps): ReactNode {
       message={t('ticketDetail.customer.moveHint')}
       confirmLabel={t('ticketDetail.customer.moveConfirm')}
       form={form}
-      toChanges={(customer) => ({ customer })}
+      toChanges={toChanges}
     >
       <FormTextField
         {...EMAIL_INPUT}
