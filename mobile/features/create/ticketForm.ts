@@ -8,14 +8,25 @@ import {
 import type { RefCallback } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { View } from 'react-native';
-import type * as z from 'zod';
+import * as z from 'zod';
+import { HALF_TYPED } from '@/features/tickets/parts/DueDateField';
+import { t } from '@/i18n';
 
 export const DEFAULT_PRIORITY: Priority = 'normal';
+
+/** What the form holds of a customer, besides their address. */
+export const DETAILS = ['name', 'phone'] as const;
+
+const dueAtField = z
+  .string()
+  .nullish()
+  .refine((value) => value !== HALF_TYPED, { error: () => t('tickets.due.halfTyped') })
+  .pipe(newTicketSchema.shape.dueAt);
 
 /** The API's own rules, over the flat fields that a draft can hold. */
 export const ticketFormSchema = newTicketSchema
   .omit({ id: true, customer: true, attachmentIds: true })
-  .extend({ ...customerInputSchema.shape, priority: prioritySchema.nullable() })
+  .extend({ ...customerInputSchema.shape, priority: prioritySchema.nullable(), dueAt: dueAtField })
   .transform(({ email, name, phone, priority, ...rest }): NewTicket => ({
     ...rest,
     priority: priority ?? DEFAULT_PRIORITY,

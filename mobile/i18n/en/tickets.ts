@@ -26,6 +26,7 @@ export const tickets = {
   },
   due: {
     label: 'Due date',
+    halfTyped: 'Enter the whole date and a time.',
     inOneHour: 'In 1 hour',
     inFourHours: 'In 4 hours',
     tomorrow: 'Tomorrow morning',

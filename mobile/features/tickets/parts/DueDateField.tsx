@@ -8,6 +8,7 @@ import type { DateTimeFieldProps } from '@/components/ui/DateTimeField.types';
 import { selectNow } from '@/features/connection/connectionSlice';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
+import { DueDateTyping } from './DueDateTyping';
 import { useHelpdeskTime } from './useHelpdeskTime';
 
 const MORNING_HOUR = 9;
@@ -28,28 +29,37 @@ const QUICK_CHOICES = [
   { name: 'nextMonday', from: (now: string) => morningAfter(now, daysToMonday(now)) },
 ] as const;
 
-export function DueDateField({
-  hint,
-  ...field
-}: Omit<DateTimeFieldProps, 'label' | 'now'>): ReactNode {
+/** The value while the field holds only part of a time, which must not be saved. */
+export const HALF_TYPED = 'half-typed';
+
+interface Props extends Pick<DateTimeFieldProps, 'value' | 'hint' | 'error'> {
+  onChange: (value: string | null) => void;
+}
+
+export function DueDateField({ value, hint, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useAppSelector(selectNow);
-  const atHelpdesk = useHelpdeskTime(field.value);
+  const time = value === HALF_TYPED ? null : value;
+  const atHelpdesk = useHelpdeskTime(time);
   return (
     <View style={styles.field}>
-      <DateTimeField
-        {...field}
-        label={t('tickets.due.label')}
-        now={now}
-        hint={atHelpdesk ?? hint}
-      />
+      <DueDateTyping
+        empty={value === null}
+        onHalfTyped={() => onChange(HALF_TYPED)}
+        onEmptied={() => onChange(null)}
+      >
+        <DateTimeField
+          label={t('tickets.due.label')}
+          value={time}
+          now={now}
+          hint={atHelpdesk ?? hint}
+          error={error}
+          onChange={onChange}
+        />
+      </DueDateTyping>
       <View style={styles.choices}>
         {QUICK_CHOICES.map(({ name, from }) => (
-          <Chip
-            key={name}
-            label={t(`tickets.due.${name}`)}
-            onPress={() => field.onChange(from(now))}
-          />
+          <Chip key={name} label={t(`tickets.due.${name}`)} onPress={() => onChange(from(now))} />
         ))}
       </View>
     </View>

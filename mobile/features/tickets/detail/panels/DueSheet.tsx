@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { space } from '@/theme';
-import { DueDateField } from '../../parts/DueDateField';
+import { DueDateField, HALF_TYPED } from '../../parts/DueDateField';
 
 interface Props {
   value: string | null;
@@ -15,16 +15,19 @@ interface Props {
 
 export function DueSheet({ value, onSave, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [picked, setPicked] = useState<string>();
-  const shown = picked ?? value;
+  const [picked, setPicked] = useState<string | null>();
+  const [triedToSave, setTriedToSave] = useState(false);
+  const shown = picked === undefined ? value : picked;
+  const error = triedToSave && shown === HALF_TYPED ? t('tickets.due.halfTyped') : undefined;
 
   async function save(dueAt: string | null): Promise<void> {
-    if (dueAt === value || (await onSave(dueAt))) onClose();
+    if (dueAt === HALF_TYPED) setTriedToSave(true);
+    else if (dueAt === value || (await onSave(dueAt))) onClose();
   }
 
   return (
     <Sheet padded title={t('ticketDetail.changeDue')} onClose={onClose}>
-      <DueDateField value={shown} onChange={setPicked} />
+      <DueDateField value={shown} error={error} onChange={setPicked} />
       <View style={styles.buttons}>
         <Button label={t('common.save')} onPress={() => save(shown)} />
         {value && (
