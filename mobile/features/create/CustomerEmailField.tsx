@@ -9,11 +9,11 @@ import { ListRow } from '@/components/ui/ListRow';
 import { EMAIL_INPUT } from '@/components/ui/TextField';
 import { radius, space, themedStyles } from '@/theme';
 import { KnownCustomer } from './KnownCustomer';
-import type { TicketForm } from './ticketForm';
+import { ReplacedDetails } from './ReplacedDetails';
+import { DETAILS, type TicketForm } from './ticketForm';
 import { useCustomerMatches } from './useCustomerMatches';
 
 const MOST_SUGGESTIONS = 4;
-const DETAILS = ['name', 'phone'] as const;
 
 export function CustomerEmailField({ form }: { form: TicketForm }): ReactNode {
   const { t } = useTranslation();
@@ -23,27 +23,31 @@ export function CustomerEmailField({ form }: { form: TicketForm }): ReactNode {
   const matches = useCustomerMatches(typed);
   const address = normaliseEmail(typed);
   const known = matches.find(({ email }) => email === address);
+  const pastedName = nameBesideEmail(typed);
 
-  const fillInBlanks = useEffectEvent(() => {
+  // The server may name the customer after a paste has, and the record comes first.
+  const fillInDetails = useEffectEvent(() => {
+    const found = { name: known?.name ?? pastedName, phone: known?.phone };
     for (const detail of DETAILS) {
-      if (known?.[detail] && !getValues(detail)) setValue(detail, known[detail]);
+      const shown = getValues(detail);
+      const typedByHand = shown && shown !== pastedName;
+      if (found[detail] && found[detail] !== shown && !typedByHand) setValue(detail, found[detail]);
     }
   });
-  useEffect(() => fillInBlanks(), [known?.email]);
+  useEffect(() => fillInDetails(), [typed, known?.email]);
 
   // Left in the form, one customer's details would be saved over the next one's.
   function takeBackDetails(retyped: string): void {
-    if (!known || normaliseEmail(retyped) === known.email) return;
-    for (const detail of DETAILS) if (getValues(detail) === known[detail]) setValue(detail, '');
+    if (known && normaliseEmail(retyped) !== address) {
+      for (const detail of DETAILS) setValue(detail, '');
+    } else if (pastedName && getValues('name') === pastedName) {
+      setValue('name', '');
+    }
   }
 
-  function takePastedName(): void {
-    const name = nameBesideEmail(typed);
-    if (name && !getValues('name')) setValue('name', name);
-  }
-
-  function choose({ email }: Customer): void {
-    setValue('email', email, { shouldValidate: true });
+  function choose(customer: Customer): void {
+    for (const detail of DETAILS) setValue(detail, customer[detail] ?? '');
+    setValue('email', customer.email, { shouldValidate: true });
     setFocus('subject');
   }
 
@@ -60,9 +64,9 @@ export function CustomerEmailField({ form }: { form: TicketForm }): ReactNode {
         enterKeyHint="next"
         submitBehavior="submit"
         onChangeText={takeBackDetails}
-        onBlur={takePastedName}
         onSubmitEditing={() => setFocus('subject')}
       />
+      {known && <ReplacedDetails form={form} customer={known} />}
       {known && <KnownCustomer customer={known} />}
       {!known && matches.length > 0 && (
         <View role="group" aria-label={t('create.suggestions')} style={styles.suggestions}>

@@ -15,6 +15,10 @@ export const create = {
   phone: 'Customer phone',
   suggestions: 'Matching customers',
   existing: 'Existing customer',
+  replaces: {
+    name: 'Saving will rename {{from}} to {{to}} on all their tickets.',
+    phone: 'Saving will change the phone {{from}} to {{to}} on all their tickets.',
+  },
   openTickets_zero: 'No open tickets',
   openTickets_one: 'Already has {{count}} open ticket',
   openTickets_other: 'Already has {{count}} open tickets',
