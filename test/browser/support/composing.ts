@@ -18,7 +18,11 @@ export async function pickFiles(page: Page, files: Record<string, Buffer>) {
   await (
     await chooser
   ).setFiles(
-    Object.entries(files).map(([name, buffer]) => ({ name, buffer, mimeType: 'image/jpeg' })),
+    Object.entries(files).map(([name, buffer]) => ({
+      name,
+      buffer,
+      mimeType: name.endsWith('.pdf') ? 'application/pdf' : 'image/jpeg',
+    })),
   );
 }
 
