@@ -23,6 +23,8 @@ export type FilePart = Blob | { uri: string; name: string; type: string };
 /** JPEG files that outlive the app's process and the system's cache. */
 export interface PhotoStore {
   save(name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void>;
+  /** Rejects if there is no such file. */
+  read(name: string): Promise<Uint8Array<ArrayBuffer>>;
   /** An address that an image can show, or null if there is no such file. */
   uri(name: string): Promise<string | null>;
   filePart(name: string, fileName: string): Promise<FilePart | null>;
@@ -58,6 +60,8 @@ export interface Services {
   vault: TokenVault;
   photos: PhotoStore;
   photoPicker: PhotoPicker;
+  /** Hands a stored photo to the user: in a phone's share sheet, or as a browser's download. */
+  sharePhoto: (uri: string, fileName: string) => Promise<void>;
   connectivity: Connectivity;
   clock: Clock;
   tabs: Tabs;

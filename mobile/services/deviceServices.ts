@@ -9,6 +9,7 @@ import { photoStore } from './photoStore';
 import { createSocketPush } from './push/socketPush';
 import { systemAlerts } from './push/systemAlerts';
 import type { Connectivity, Services } from './Services';
+import { sharePhoto } from './sharePhoto';
 import { storage } from './storage';
 import { createTabs } from './tabs';
 import { vault } from './vault';
@@ -32,6 +33,7 @@ export function createDeviceServices(
     vault,
     photos: photoStore,
     photoPicker: systemPhotoPicker,
+    sharePhoto,
     connectivity: { onNetworkChange: watchNetwork(apiUrl), onForegroundChange },
     clock,
     tabs: createTabs(),

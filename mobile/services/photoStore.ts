@@ -24,6 +24,7 @@ export const photoStore: PhotoStore = {
       throw error;
     }
   },
+  read: async (name) => new File(folder(), name).bytes(),
   uri: async (name) => find(name)?.uri ?? null,
   async filePart(name, fileName) {
     const file = find(name);

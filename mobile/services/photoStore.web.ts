@@ -7,6 +7,11 @@ const addresses = new Map<string, string>();
 
 export const photoStore: PhotoStore = {
   save: (name, bytes) => set(name, new Blob([bytes], { type }), files),
+  async read(name) {
+    const blob = await get<Blob>(name, files);
+    if (!blob) throw new Error(`There is no photo named ${name}.`);
+    return new Uint8Array(await blob.arrayBuffer());
+  },
   async uri(name) {
     const blob = addresses.has(name) ? undefined : await get<Blob>(name, files);
     if (blob && !addresses.has(name)) addresses.set(name, URL.createObjectURL(blob));

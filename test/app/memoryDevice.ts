@@ -39,6 +39,7 @@ function photosOn(disk: Disk): PhotoStore {
       if (disk.full) throw new Error('The disk is full.');
       disk.files.set(name, bytes);
     },
+    read: async (name) => disk.files.get(name) ?? Promise.reject(new Error('No such file.')),
     uri: async (name) => (disk.files.has(name) ? `file:///photos/${name}` : null),
     async filePart(name, fileName) {
       const bytes = disk.files.get(name);
@@ -73,6 +74,7 @@ export function createMemoryDevice(
     tabs: createTabs(),
     newId: randomUUID,
     photoPicker: { pick: async () => [], recover: async () => [] },
+    sharePhoto: async () => undefined,
     ...overrides,
   };
   const { push, emit: emitPush, tap: tapAlert } = createLocalPush(device, disk.tray);

@@ -1,4 +1,4 @@
-import { LIMITS } from '@rovedesk/core';
+import { LIMITS, MINUTE_MS } from '@rovedesk/core';
 import type { Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { photoFile, picture } from '../support/photos';
@@ -37,6 +37,44 @@ test('a photo of exactly 10 MB is sent, and a larger or broken one is named', as
     comments: [{ body: 'Here is the meter.' }],
     attachments: [{ fileName: 'exact.jpg' }],
   });
+});
+
+test('a PDF picked with a photo is named, and the photo is kept', async ({ page }) => {
+  await pickFiles(page, { 'x.pdf': Buffer.from('%PDF-1.7'), 'good.jpg': await photoFile() });
+  await expect(shown(page, "x.pdf can't be read as a photo.")).toBeVisible();
+  await expect(button(page, 'Remove good.jpg')).toBeVisible();
+});
+
+test('a double tap removes one photo, and Undo puts each back in its place', async ({
+  page,
+  saved,
+}) => {
+  const names = ['a.jpg', 'b.jpg', 'c.jpg'];
+  const inTray = () =>
+    button(page, /^Remove .\.jpg$/).evaluateAll((all) =>
+      all.map(({ ariaLabel }) => ariaLabel?.replace('Remove ', '')),
+    );
+  await field(page, 'Reply').fill('Three views.');
+  await attachPhotos(page, ...names);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5 * MINUTE_MS);
+  await button(page, 'Remove a.jpg').tap();
+  await expect.poll(inTray).toEqual(['b.jpg', 'c.jpg']);
+  await expect(button(page, 'Undo')).toBeVisible();
+  await page.clock.runFor(200);
+  await button(page, 'Remove b.jpg').tap();
+  await page.clock.runFor(1_000);
+  await button(page, 'Remove c.jpg').tap();
+  await page.clock.resume();
+  await expect.poll(inTray).toEqual(['b.jpg']);
+
+  await button(page, 'Undo').click();
+  await expect.poll(inTray).toEqual(['b.jpg', 'c.jpg']);
+  await button(page, 'Undo').click();
+  await expect.poll(inTray).toEqual(names);
+  await expect(button(page, 'Undo')).toBeHidden();
+  await button(page, 'Send reply').click();
+  await expect.poll(saved).toMatchObject({ attachments: names.map((fileName) => ({ fileName })) });
 });
 
 test('a slow upload shows its progress on the photo, and raises no banner', async ({ page }) => {

@@ -1,4 +1,5 @@
 import { API_HEADER, API_VERSION } from '@rovedesk/core';
+import sharp from 'sharp';
 import { attachPhotos, comment, fillTicket, restartOnceSaved } from './support/composing';
 import { button, field, goOffline, goOnline, radio, shown, tab } from './support/steps';
 import { expect, test } from './support/ticketFixtures';
@@ -110,6 +111,41 @@ test('a draft on a deleted ticket can still be copied, and then discarded', asyn
   await button(page, 'Discard').click();
   await button(page.getByRole('dialog'), 'Discard').click();
   await expect(shown(page, 'Everything is sent.')).toBeVisible();
+});
+
+test('photos for a deleted ticket can be saved, from the queue and from a draft', async ({
+  page,
+  server,
+  team,
+  ticket,
+}) => {
+  async function saveFromViewer(name: string) {
+    const viewer = page.getByRole('dialog');
+    await button(page, `Open ${name}`).click();
+    const [download] = await Promise.all([
+      page.waitForEvent('download'),
+      button(viewer, 'Save photo').click(),
+    ]);
+    await button(viewer, 'Close').click();
+    const { format } = await sharp(await download.path()).metadata();
+    return [download.suggestedFilename(), format];
+  }
+  await goOffline(page);
+  await field(page, 'Reply').fill('See the valve.');
+  await attachPhotos(page, 'queued.jpg');
+  await button(page, 'Send reply').click();
+  await expect(button(page, 'Remove queued.jpg')).toBeHidden();
+  await attachPhotos(page, 'drafted.jpg');
+  await button(page, OFFLINE_BANNER).click();
+  await server.as(team.admin).delete(`/tickets/${ticket.id}`);
+  await goOnline(page);
+
+  await expect(shown(page, 'Waiting for an earlier change that failed.')).toBeVisible();
+  await expect(shown(page, "The ticket was deleted, so this can't be sent.")).toBeVisible();
+  await expect(button(page, /^(Copy|Retry|Edit)$/)).toHaveText(['Copy', 'Retry']);
+  for (const name of ['queued.jpg', 'drafted.jpg']) {
+    expect(await saveFromViewer(name)).toEqual([name, 'jpeg']);
+  }
 });
 
 test('a draft stays within reach on a ticket that was closed', async ({ page, server }) => {

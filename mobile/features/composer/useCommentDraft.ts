@@ -33,7 +33,7 @@ export function useCommentDraft(ticket: Ticket, isPrivate: boolean): CommentDraf
     if (!comment) return;
     try {
       const commented = await dispatch(sendComment(ticket, comment, then));
-      attachments.dismissProblems();
+      attachments.clearNotices();
       if (then === 'resolved') announceResolved([commented]);
     } catch (failure) {
       if (!isFailure(failure, 'stale')) setErrors({ [key]: failureText(failure, t) });

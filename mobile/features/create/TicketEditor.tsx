@@ -49,7 +49,7 @@ export function TicketEditor({ draftKey, initial, refused, save, ...band }: Prop
   async function submit(ticket: NewTicket): Promise<void> {
     Keyboard.dismiss();
     if (!(await attempt(save(ticket)))) return;
-    attachments.dismissProblems();
+    attachments.clearNotices();
     scrollRef.current?.scrollTo({ y: 0, animated: false });
   }
 

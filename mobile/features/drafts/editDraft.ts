@@ -32,11 +32,21 @@ export const setDraftValues = (key: string, values: Draft['values']): AsyncThunk
   editDraft(key, (draft) => ({ ...draft, values: { ...draft.values, ...values } }));
 
 export const addDraftPhoto =
-  (key: string, details: Omit<LocalPhoto, 'id'>, jpeg: Uint8Array<ArrayBuffer>): AsyncThunk =>
+  (
+    key: string,
+    details: Omit<LocalPhoto, 'id'>,
+    jpeg: Uint8Array<ArrayBuffer>,
+    position = Infinity,
+  ): AsyncThunk =>
   async (dispatch, _getState, { services: { photos, newId } }) => {
     const photo = { ...details, id: newId() };
     await photos.save(unsentPhotoName(photo.id), jpeg).catch(throwStorageFailure);
-    await dispatch(editDraft(key, (draft) => ({ ...draft, photos: [...draft.photos, photo] })));
+    await dispatch(
+      editDraft(key, (draft) => ({
+        ...draft,
+        photos: [...draft.photos.slice(0, position), photo, ...draft.photos.slice(position)],
+      })),
+    );
   };
 
 export const removeDraftPhoto = (key: string, photoId: string): AsyncThunk =>

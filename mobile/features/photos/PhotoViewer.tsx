@@ -9,6 +9,7 @@ import { Overlay } from '@/components/ui/Overlay';
 import { Text } from '@/components/ui/Text';
 import type { Photo } from '@/features/tickets/data/timelineSelectors';
 import { radius, space, themedStyles } from '@/theme';
+import { useSavePhoto } from './useSavePhoto';
 import { ZoomablePhoto } from './ZoomablePhoto';
 
 const BUTTON_ZOOM = 3;
@@ -25,6 +26,7 @@ export function PhotoViewer({ photos, openId, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const savePhoto = useSavePhoto();
   const zoom = useRef<ResumableZoomRefType>(null);
   const index = photos.findIndex(({ id }) => id === openId);
   const photo = photos[index];
@@ -44,8 +46,22 @@ export function PhotoViewer({ photos, openId, onChange }: Props): ReactNode {
         photo={photo}
         onSwipe={(direction) => (direction === 'down' ? close() : step(STEP_OF_SWIPE[direction]))}
       />
-      <View style={[styles.bar, styles.ends, { top: insets.top }]}>
-        <IconButton variant="photo" icon="close" label={t('common.close')} onPress={close} />
+      <View style={[styles.bar, { top: insets.top }]}>
+        <IconButton
+          variant="photo"
+          icon="close"
+          label={t('common.close')}
+          onPress={close}
+          style={styles.close}
+        />
+        {!('url' in photo) && (
+          <IconButton
+            variant="photo"
+            icon="download-outline"
+            label={t('photos.save')}
+            onPress={() => savePhoto(photo)}
+          />
+        )}
         <IconButton
           variant="photo"
           icon="search-outline"
@@ -87,7 +103,7 @@ const useStyles = themedStyles(({ colors }) => ({
     padding: space.md,
     pointerEvents: 'box-none',
   },
-  ends: { justifyContent: 'space-between' },
+  close: { marginEnd: 'auto' },
   position: {
     overflow: 'hidden',
     paddingHorizontal: space.md,

@@ -18,8 +18,8 @@ const pickingKey = (state: RootState): string => `picking/${selectAccount(state)
 const roomIn = (state: RootState, draftKey: string): number =>
   LIMITS.photos - selectDraft(state, draftKey).photos.length;
 
-const attachFile =
-  (draftKey: string, file: PickedFile): AsyncThunk<PhotoProblem | undefined> =>
+export const attachFile =
+  (draftKey: string, file: PickedFile, position?: number): AsyncThunk<PhotoProblem | undefined> =>
   async (dispatch, getState) => {
     const name = file.name || UNNAMED;
     try {
@@ -27,7 +27,7 @@ const attachFile =
       const { bytes, ...size } = await file.toJpeg();
       if (roomIn(getState(), draftKey) <= 0) return { kind: 'tooMany' };
       const fileName = name.replace(/(\.\w+)?$/, '.jpg');
-      await dispatch(addDraftPhoto(draftKey, { fileName, ...size }, bytes));
+      await dispatch(addDraftPhoto(draftKey, { fileName, ...size }, bytes, position));
       return undefined;
     } catch (error) {
       return isFailure(error, 'storage') ? { kind: 'noSpace' } : { kind: 'unreadable', name };

@@ -21,11 +21,13 @@ export function ActionState({ action }: { action: PendingAction }): ReactNode {
   const blocked = useAppSelector((state) =>
     Boolean(blockerOf(action, selectActionsOf(state, action.ticketId))),
   );
+  const wayOut = action.kind === 'attach' && t('unsent.savePhotos', { count: 1 });
 
   if (action.failure) {
     const details = [
       action.kind === 'attach' && action.payload.photo.fileName,
       action.failure.cause === 'attempts' && t('unsent.state.attempts', { count: action.attempts }),
+      action.failure.cause === 'refused' && wayOut,
     ];
     return (
       <View style={styles.state}>
@@ -45,7 +47,7 @@ export function ActionState({ action }: { action: PendingAction }): ReactNode {
         <Badge tone="warning" icon="cloud-upload-outline" label={t('unsent.state.pending')} />
         {blocked && (
           <Text variant="caption" color="textMuted" style={styles.reason}>
-            {t('unsent.state.blocked')}
+            {t('unsent.state.blocked')} {wayOut}
           </Text>
         )}
       </View>

@@ -41,7 +41,13 @@ export function DraftCard({ draftKey }: { draftKey: string }): ReactNode {
       onOpen={canResume ? resume : undefined}
     >
       <PhotoStrip photos={photos} />
-      {stranding && <Notice tone="warning" text={t(`unsent.stranded.${stranding}`)} />}
+      {stranding && (
+        <Notice
+          tone="warning"
+          text={t(`unsent.stranded.${stranding}`)}
+          detail={photos.length > 0 ? t('unsent.savePhotos', { count: photos.length }) : undefined}
+        />
+      )}
       <ButtonRow>
         <CopyButton text={text} />
         <DiscardButton discard={discardDraft(draftKey)} />

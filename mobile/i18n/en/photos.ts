@@ -6,6 +6,8 @@ export const photos = {
   preparing: 'Preparing photos',
   open: 'Open {{name}}',
   remove: 'Remove {{name}}',
+  removed: 'Photo removed.',
+  save: 'Save photo',
   uploading: 'Uploading {{name}}',
   waiting: 'Waiting to upload',
   recovered: 'The photos that you picked are in your draft.',

@@ -6,6 +6,8 @@ export const unsent = {
   copy: 'Copy',
   copied: 'Copied.',
   copyFailed: "Couldn't copy. Select the text and copy it by hand.",
+  savePhotos_one: 'Open the photo to save it.',
+  savePhotos_other: 'Open each photo to save it.',
   ticket: '#{{number}} {{subject}}',
   banner: {
     offline: 'Offline – showing saved tickets',
