@@ -36,6 +36,10 @@ const config: ExpoConfig = {
     bundleIdentifier: APP_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    infoPlist: {
+      // For Save Image in the share sheet.
+      NSPhotoLibraryAddUsageDescription: 'Rovedesk saves an unsent photo when you ask it to.',
+    },
   },
   android: {
     package: APP_ID,

@@ -13,7 +13,11 @@ const ANDROID_PERMISSIONS = [
   'VIBRATE',
   'WRITE_EXTERNAL_STORAGE',
 ];
-const IOS_PERMISSIONS = ['NSCameraUsageDescription', 'NSPhotoLibraryUsageDescription'];
+const IOS_PERMISSIONS = [
+  'NSCameraUsageDescription',
+  'NSPhotoLibraryAddUsageDescription',
+  'NSPhotoLibraryUsageDescription',
+];
 
 async function checkSources(folder: string): Promise<void> {
   const maps = (await readdir(folder, { recursive: true })).filter((name) => name.endsWith('.map'));

@@ -32,7 +32,7 @@ function mergeEntries<Entry extends { id: string; createdAt: string }>(
 
 function mergeTimeline(saved: SavedTimeline, { ticket, entries, since }: Report): SavedTimeline {
   if (!entries || ticket.revision <= saved.revision) return saved;
-  // A ticket's first revision has no timeline, and each write adds exactly one revision.
+  // Each write adds exactly one revision, and the reply to a create holds the whole timeline.
   const leavesNoGap = (since ?? ticket.revision - 1) <= saved.revision;
   const addsEntry = (['comments', 'attachments', 'events'] as const).some((kind) =>
     entries[kind]?.some(({ id }) => !saved[kind].some((entry) => entry.id === id)),

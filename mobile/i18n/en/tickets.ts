@@ -51,6 +51,10 @@ export const tickets = {
     reopened: 'reopened it',
     closed: 'closed it',
   },
+  replaced: {
+    customerName: "changed the customer's name from {{from}} to {{to}}",
+    customerPhone: "changed the customer's phone from {{from}} to {{to}}",
+  },
   cleared: {
     typeId: 'removed the type',
     categoryId: 'removed the category',

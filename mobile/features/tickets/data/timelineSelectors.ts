@@ -115,7 +115,7 @@ export function selectTimelineState(
   id: string,
 ): 'current' | 'behind' | 'missing' {
   const { revision } = selectSavedTimeline(state, id);
-  // A ticket's first revision has no timeline yet.
+  // A ticket's first revision has no comments or photos yet.
   if ((rowOf(state.copy.tickets, id)?.revision ?? 0) <= Math.max(revision, 1)) return 'current';
   return revision === 0 ? 'missing' : 'behind';
 }

@@ -22,6 +22,10 @@ export function describeChange(
     if (to === 'resolved' || to === 'closed') return t(`tickets.change.${to}`);
     if (from === 'resolved') return t('tickets.change.reopened');
   }
+  // Nothing else shows what a customer's record held before.
+  if (from && (field === 'customerName' || field === 'customerPhone')) {
+    return t(`tickets.replaced.${field}`, { from, to });
+  }
   const text = field === 'dueAt' ? formatDateTime(to, now) : fieldText(field, to, directory);
   return t(`tickets.change.${field}`, { to: text });
 }
