@@ -31,7 +31,8 @@ export async function readCopyPage(
     if (stage < progress.stage) continue;
     const after = stage === progress.stage ? progress.after : undefined;
     const listing = { viewer, now, query: { filter }, also, after, limit: PAGE_SIZE };
-    tickets.push(...(await findTickets(db, listing)).slice(0, room - tickets.length));
+    const found = (await findTickets(db, listing)).slice(0, room - tickets.length);
+    tickets.push(...found.map((json): Ticket => JSON.parse(json)));
     if (tickets.length < room) continue;
 
     const sent = progress.sent + room;

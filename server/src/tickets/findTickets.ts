@@ -1,16 +1,9 @@
-import {
-  isAdmin,
-  prioritySchema,
-  type Sort,
-  type Ticket,
-  type TicketQuery,
-  type Viewer,
-} from '@rovedesk/core';
+import { isAdmin, prioritySchema, type Sort, type TicketQuery, type Viewer } from '@rovedesk/core';
 import { sql, type RawBuilder } from 'kysely';
 import * as z from 'zod';
 import { runPrepared, type Db } from '../db/database';
 import { allOf, DUE, narrowedBy, visibleTo, type Condition } from './conditions';
-import { TICKET_FIELDS } from './readTicket';
+import { TICKET_JSON, type TicketJson } from './readTicket';
 
 const time = z.iso.datetime({ precision: 3 }).regex(/^[1-9]/);
 
@@ -67,7 +60,7 @@ function latestInSight(viewer: Viewer, where: Condition, limit: number): RawBuil
 }
 
 /** The next tickets of a list. */
-export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
+export async function findTickets(db: Db, listing: Listing): Promise<TicketJson[]> {
   const { viewer, now, query, also = [], fewMatch, after, limit } = listing;
   const { filter, sort = 'updated' } = query;
   const order = ORDERS[sort];
@@ -87,7 +80,8 @@ export async function findTickets(db: Db, listing: Listing): Promise<Ticket[]> {
     isPlain && filter === 'my_open'
       ? matches
       : sql`tickets where number = any(array(select number from ${matches} ${top}))`;
-  const statement = sql<Ticket>`select ${TICKET_FIELDS} from ${chosen} ${top}`;
+  const statement = sql<{ json: TicketJson }>`select ${TICKET_JSON} as json from ${chosen} ${top}`;
   // The best plan for a search or a narrowed list depends on what is asked for.
-  return isPlain ? runPrepared(db, statement) : (await statement.execute(db)).rows;
+  const rows = isPlain ? await runPrepared(db, statement) : (await statement.execute(db)).rows;
+  return rows.map(({ json }) => json);
 }

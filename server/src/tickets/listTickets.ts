@@ -1,11 +1,4 @@
-import {
-  LIMITS,
-  type Page,
-  type Ticket,
-  type TicketQuery,
-  type Viewer,
-  type Workload,
-} from '@rovedesk/core';
+import { LIMITS, type TicketQuery, type Viewer, type Workload } from '@rovedesk/core';
 import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
 import { encodeCursor, pageStart } from '../http/cursor';
@@ -13,18 +6,20 @@ import { IS_OPEN, visibleTo } from './conditions';
 import { placeSchema } from './findTickets';
 import { searchTickets } from './searchTickets';
 
+/** A `Page<Ticket>`, as JSON. */
 export async function listTicketPage(
   db: Db,
   viewer: Viewer,
   { q = '', cursor, ...query }: TicketQuery & { cursor?: string },
   now: string,
-): Promise<Page<Ticket>> {
+): Promise<string> {
   const after = pageStart(placeSchema, cursor);
   const listing = { viewer, now, query, after, limit: LIMITS.pageSize + 1 };
   const found = await searchTickets(db, listing, q);
   const items = found.slice(0, LIMITS.pageSize);
   const hasMore = found.length > items.length;
-  return { items, nextCursor: hasMore ? encodeCursor(placeSchema.parse(items.at(-1))) : null };
+  const nextCursor = hasMore ? encodeCursor(placeSchema.parse(JSON.parse(items.at(-1)!))) : null;
+  return `{"items":[${items.join()}],"nextCursor":${JSON.stringify(nextCursor)}}`;
 }
 
 export function countOpenTickets(db: Db, viewer: Viewer, now: string): Promise<Workload> {

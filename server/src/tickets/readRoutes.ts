@@ -26,11 +26,13 @@ export const ticketReadRoutes: Routes = async (app, { db, clock }) => {
       compress: QUICK_GZIP,
       schema: { querystring: ticketPageQuerySchema, response: { 200: ticketPageSchema } },
     },
-    ({ user, query }) => {
+    async ({ user, query }, reply) => {
       if (query.filter && !filtersFor(user).includes(query.filter)) {
         throw forbidden('Only managers and admins can list all open tickets.');
       }
-      return listTicketPage(db, user, query, clock.now());
+      const page = await listTicketPage(db, user, query, clock.now());
+      // Fastify sends a string as it is, though its types expect the schema's object.
+      return reply.type('application/json').send(page as never);
     },
   );
 

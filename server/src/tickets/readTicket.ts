@@ -7,16 +7,24 @@ import {
   type Viewer,
 } from '@rovedesk/core';
 import { sql } from 'kysely';
-import { columnList, CUSTOMER_COLUMNS } from '../db/columns';
+import { columnList, CUSTOMER_COLUMNS, inJson } from '../db/columns';
 import { runPrepared, type Db } from '../db/database';
 import { ApiError } from '../http/errors';
 
 export const TICKET_COLUMNS = ticketSchema.omit({ customer: true }).keyof().options;
 
+const CUSTOMER = sql`(select to_json(customer) from (select ${columnList(CUSTOMER_COLUMNS)}
+  from customers where id = tickets."customerId") customer) as customer`;
+
 /** Selects a whole `Ticket` from `tickets`. */
-export const TICKET_FIELDS = sql`${columnList(TICKET_COLUMNS, 'tickets')},
-  (select to_json(customer) from (select ${columnList(CUSTOMER_COLUMNS)} from customers
-    where id = tickets."customerId") customer) as customer`;
+export const TICKET_FIELDS = sql`${columnList(TICKET_COLUMNS, 'tickets')}, ${CUSTOMER}`;
+
+/** A `Ticket` as the API sends it. */
+export type TicketJson = string;
+
+/** Parsing a list's rows only to write them out again would take a third of the server's thread. */
+export const TICKET_JSON = sql`(select to_json(ticket)::text
+  from (select ${sql.join(TICKET_COLUMNS.map(inJson))}, ${CUSTOMER}) ticket)`;
 
 export async function findTicket(db: Db, id: string): Promise<Ticket | undefined> {
   const query = sql<Ticket>`select ${TICKET_FIELDS} from tickets where id = ${id}`;

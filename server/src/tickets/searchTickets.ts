@@ -1,9 +1,10 @@
-import { parseSearch, type Ticket } from '@rovedesk/core';
+import { parseSearch } from '@rovedesk/core';
 import { sql } from 'kysely';
 import { runPrepared, type Db } from '../db/database';
 import { fitsPattern, holdsWord, indexPatterns } from '../db/textSearch';
 import { visibleTo } from './conditions';
 import { findTickets, type Listing } from './findTickets';
+import type { TicketJson } from './readTicket';
 
 const SAMPLED = 1000;
 /** Fetching one match by the search index takes as long as passing this many tickets in order. */
@@ -33,7 +34,11 @@ async function seemRare(db: Db, { viewer, limit }: Listing, patterns: string[]):
   return fetched * FETCH_COST < passed;
 }
 
-export async function searchTickets(db: Db, listing: Listing, typed: string): Promise<Ticket[]> {
+export async function searchTickets(
+  db: Db,
+  listing: Listing,
+  typed: string,
+): Promise<TicketJson[]> {
   const { words, number } = parseSearch(typed);
   if (words.length === 0) return findTickets(db, listing);
 

@@ -1,6 +1,6 @@
 import { attachmentSchema, type TicketDetail, type TimelinesRequest } from '@rovedesk/core';
-import { sql, type AliasedRawBuilder, type RawBuilder } from 'kysely';
-import { COMMENT_COLUMNS, EVENT_COLUMNS } from '../db/columns';
+import { sql, type RawBuilder } from 'kysely';
+import { COMMENT_COLUMNS, EVENT_COLUMNS, inJson, type Field } from '../db/columns';
 import { runPrepared, type Db } from '../db/database';
 import { TICKET_FIELDS } from './readTicket';
 
@@ -10,15 +10,6 @@ export const ATTACHMENT_FIELDS = [
   sql<string>`'/attachments/' || id`.as('url'),
   sql<string>`'/attachments/' || id || '/thumbnail'`.as('thumbnailUrl'),
 ];
-
-type Field = string | AliasedRawBuilder<string, string>;
-
-// Inside JSON a time escapes the driver's parser, so PostgreSQL writes it in the API's form.
-function inJson(field: Field): unknown {
-  if (typeof field !== 'string') return field;
-  const asIso = `to_char("${field}", 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"') as "${field}"`;
-  return sql.raw(field.endsWith('At') ? asIso : `"${field}"`);
-}
 
 const entriesOf = (table: string, fields: readonly Field[]): RawBuilder<unknown> => sql`
   (select coalesce(json_agg(entry), '[]') from (
