@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@rovedesk/core';
+import { sendAction } from '@/features/queue/sendAction';
+import { pullTimelines } from '@/features/sync/pullTimelines';
 import {
   selectAllTickets,
   selectIsUnseen,
@@ -34,6 +36,27 @@ it("has the user's own timelines after a cold start offline, and says which it l
   await phone.restart();
   expect(selectTimeline(phone.state(), ticket.id).entries).toHaveLength(1);
   expect(selectTimelineState(phone.state(), other.id)).toBe('missing');
+});
+
+it("takes only a create's own reply for the whole timeline of a new ticket", async () => {
+  const { server, phone, bo } = await startWorkday();
+  const customer = { email: 'customer@example.com', name: 'Renamed' };
+  const { id, priority } = server.addTicket(bo, { customer });
+  async function send(action) {
+    const reply = await phone.dispatch(sendAction({ id: randomUUID(), ...action }));
+    phone.dispatch(takeIn({ reports: [reply] }));
+  }
+
+  await send({ kind: 'update', ticketId: id, payload: { priority } });
+  await phone.dispatch(pullTimelines([id]));
+  expect(selectTimeline(phone.state(), id).entries).toMatchObject([
+    { changes: [{ to: 'Renamed' }] },
+  ]);
+
+  const own = { id: randomUUID(), customer, subject: 'No heat', description: 'Cold.' };
+  await send({ kind: 'create', ticketId: own.id, payload: own });
+  await send({ ...raisePriority, ticketId: own.id });
+  expect(selectTimelineState(phone.state(), own.id)).toBe('current');
 });
 
 it('erases a ticket from the disk once it is moved out of sight', async () => {

@@ -32,12 +32,12 @@ function mergeEntries<Entry extends { id: string; createdAt: string }>(
 
 function mergeTimeline(saved: SavedTimeline, { ticket, entries, since }: Report): SavedTimeline {
   if (!entries || ticket.revision <= saved.revision) return saved;
-  // Each write adds exactly one revision, and the reply to a create holds the whole timeline.
+  // Each write adds exactly one revision.
   const leavesNoGap = (since ?? ticket.revision - 1) <= saved.revision;
   const addsEntry = (['comments', 'attachments', 'events'] as const).some((kind) =>
     entries[kind]?.some(({ id }) => !saved[kind].some((entry) => entry.id === id)),
   );
-  const isCurrent = leavesNoGap && (since !== undefined || addsEntry || ticket.revision === 1);
+  const isCurrent = leavesNoGap && (since !== undefined || addsEntry);
   return {
     comments: mergeEntries(saved.comments, entries.comments),
     attachments: mergeEntries(saved.attachments, entries.attachments),

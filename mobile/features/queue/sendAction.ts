@@ -24,6 +24,11 @@ const ticketReport = ticketReplySchema.transform((reply): Report => {
   return { ticket, entries: { events: event ? [event] : [] } };
 });
 
+// Until the ticket changes, its create's event is the whole of its timeline.
+const creationReport = ticketReport.transform((report): Report =>
+  report.ticket.revision === 1 ? { ...report, since: 0 } : report,
+);
+
 const commentReport = commentReplySchema.transform((reply): Report => {
   if (!('body' in reply)) return { ticket: reply.ticket };
   const { ticket, event, ...comment } = reply;
@@ -51,7 +56,7 @@ export const sendAction =
 
     switch (action.kind) {
       case 'create':
-        return send({ url: '/tickets', data: action.payload }, ticketReport);
+        return send({ url: '/tickets', data: action.payload }, creationReport);
       case 'update':
         return send({ method: 'PATCH', url: ticketUrl, data: action.payload }, ticketReport);
       case 'take':
