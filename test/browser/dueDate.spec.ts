@@ -53,3 +53,20 @@ test('the Due sheet keeps a half-typed date, with an error, until it is whole', 
     .poll(() => server.as(team.ann).get(`/tickets/${id}`))
     .toMatchObject({ dueAt: '2041-03-03T09:30:00.000Z' });
 });
+
+test('emptying every part of the Due sheet removes the due date', async ({
+  server,
+  team,
+  openApp,
+}) => {
+  const { id } = await team.addTicket();
+  const page = await openApp(team.ann, `tickets/${id}`);
+  await button(page, /^Due,/).click();
+  await dueInput(page).click({ position: { x: 20, y: 24 } });
+  // Six parts where the clock has AM and PM.
+  for (let part = 0; part < 6; part++) {
+    for (const key of ['Backspace', 'ArrowRight']) await page.keyboard.press(key);
+  }
+  await button(page, 'Save').click();
+  await expect.poll(() => server.as(team.ann).get(`/tickets/${id}`)).toMatchObject({ dueAt: null });
+});

@@ -9,7 +9,7 @@ import type { RefCallback } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import type { View } from 'react-native';
 import * as z from 'zod';
-import { HALF_TYPED } from '@/features/tickets/parts/DueDateField';
+import { HALF_TYPED } from '@/components/ui/DateTimeField.types';
 import { t } from '@/i18n';
 
 export const DEFAULT_PRIORITY: Priority = 'normal';

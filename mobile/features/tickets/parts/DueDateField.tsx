@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '@/components/ui/Chip';
 import { DateTimeField } from '@/components/ui/DateTimeField';
-import type { DateTimeFieldProps } from '@/components/ui/DateTimeField.types';
+import { HALF_TYPED, type DateTimeFieldProps } from '@/components/ui/DateTimeField.types';
 import { selectNow } from '@/features/connection/connectionSlice';
 import { useAppSelector } from '@/store/hooks';
 import { space } from '@/theme';
-import { DueDateTyping } from './DueDateTyping';
 import { useHelpdeskTime } from './useHelpdeskTime';
 
 const MORNING_HOUR = 9;
@@ -29,34 +28,22 @@ const QUICK_CHOICES = [
   { name: 'nextMonday', from: (now: string) => morningAfter(now, daysToMonday(now)) },
 ] as const;
 
-/** The value while the field holds only part of a time, which must not be saved. */
-export const HALF_TYPED = 'half-typed';
-
-interface Props extends Pick<DateTimeFieldProps, 'value' | 'hint' | 'error'> {
-  onChange: (value: string | null) => void;
-}
+type Props = Pick<DateTimeFieldProps, 'value' | 'hint' | 'error' | 'onChange'>;
 
 export function DueDateField({ value, hint, error, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const now = useAppSelector(selectNow);
-  const time = value === HALF_TYPED ? null : value;
-  const atHelpdesk = useHelpdeskTime(time);
+  const atHelpdesk = useHelpdeskTime(value === HALF_TYPED ? null : value);
   return (
     <View style={styles.field}>
-      <DueDateTyping
-        empty={value === null}
-        onHalfTyped={() => onChange(HALF_TYPED)}
-        onEmptied={() => onChange(null)}
-      >
-        <DateTimeField
-          label={t('tickets.due.label')}
-          value={time}
-          now={now}
-          hint={atHelpdesk ?? hint}
-          error={error}
-          onChange={onChange}
-        />
-      </DueDateTyping>
+      <DateTimeField
+        label={t('tickets.due.label')}
+        value={value}
+        now={now}
+        hint={atHelpdesk ?? hint}
+        error={error}
+        onChange={onChange}
+      />
       <View style={styles.choices}>
         {QUICK_CHOICES.map(({ name, from }) => (
           <Chip key={name} label={t(`tickets.due.${name}`)} onPress={() => onChange(from(now))} />

@@ -2,9 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/ui/Button';
+import { HALF_TYPED } from '@/components/ui/DateTimeField.types';
 import { Sheet } from '@/components/ui/Sheet';
 import { space } from '@/theme';
-import { DueDateField, HALF_TYPED } from '../../parts/DueDateField';
+import { DueDateField } from '../../parts/DueDateField';
 
 interface Props {
   value: string | null;
